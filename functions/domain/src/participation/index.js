@@ -1,1 +1,2 @@
-export {};
+export * from './participationRules.js';
+export * from './participationSchemas.js';
