@@ -1,6 +1,7 @@
 export * from './src/common/index.js';
 export * from './src/garage/index.js';
 export * from './src/geo/index.js';
+export * from './src/legal/index.js';
 export * from './src/localities/index.js';
 export * from './src/participation/index.js';
 export * from './src/progress/index.js';
