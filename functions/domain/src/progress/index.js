@@ -1,1 +1,3 @@
-export {};
+export * from './levels.js';
+export * from './points.js';
+export { getCurrentStreak } from './streak.js';

@@ -1,1 +1,4 @@
-export {};
+export * from './checkInCode.js';
+export * from './lifecycle.js';
+export * from './position.js';
+export * from './schemas.js';
