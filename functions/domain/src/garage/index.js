@@ -1,1 +1,3 @@
-export {};
+export * from './makes.js';
+export * from './motorcycle.js';
+export * from './primaryMotorcycle.js';
