@@ -1,0 +1,23 @@
+const ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;', "'": '&#39;' };
+
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+
+  toString() {
+    return this.source;
+  }
+}
+
+function renderValue(value) {
+  if (value instanceof Markup) return value.source;
+  if (Array.isArray(value)) return value.map(renderValue).join('');
+  if (value === null || value === undefined || value === false) return '';
+  return String(value).replace(/[&<>"']/g, (character) => ENTITIES[character]);
+}
+
+/** Template tag that escapes every value except nested `html` results. `String(result)` is the source. */
+export function html(strings, ...values) {
+  return new Markup(String.raw({ raw: strings }, ...values.map(renderValue)));
+}
