@@ -1,0 +1,3 @@
+import { emulatorVariables } from '../../../scripts/common/environment.js';
+
+Object.assign(process.env, emulatorVariables);
