@@ -1,1 +1,4 @@
-export {};
+export * from './findNearestLocality.js';
+export { getLocalityById } from './localityTable.js';
+export * from './nameWords.js';
+export * from './searchLocalities.js';
