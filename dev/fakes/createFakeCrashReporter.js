@@ -1,0 +1,11 @@
+export function createFakeCrashReporter() {
+  const errors = [];
+
+  return {
+    errors,
+    recordError(error) {
+      errors.push(error);
+      console.error('crashReporter.recordError', error);
+    },
+  };
+}
