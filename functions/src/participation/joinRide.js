@@ -1,46 +1,58 @@
 import { getJoinRefusal, toRecord } from '@rafaga/domain';
-import { isBlockedPair, readRecord, requireProfile } from '../common/readRecords.js';
+import { isBlockedPair, requireProfile, requireRide } from '../common/readRecords.js';
 import { createRefusal } from '../common/refusal.js';
 import { runRideTransaction } from '../common/runRideTransaction.js';
 import { buildParticipation } from './buildParticipation.js';
-import { withParticipantCount } from './withParticipantCount.js';
 
-async function assertCanJoin(db, ride, profileId) {
-  const reason = getJoinRefusal(ride);
-  if (reason) throw createRefusal(reason, `Ride ${ride.id} accepts no participant: ${reason}`);
-
-  const [removals, isBlocked] = await Promise.all([
-    readRecord(db.doc(`rides/${ride.id}/private/removals`)),
-    isBlockedPair(db, profileId, ride.organiserId),
-  ]);
-  if (removals?.profileIds.includes(profileId)) {
-    throw createRefusal('removed-from-ride', `Profile ${profileId} was removed from ${ride.id}`);
-  }
-  if (isBlocked) {
-    throw createRefusal('join-blocked', `A block exists between ${profileId} and the organiser`);
-  }
+/** Reads the ride, the rider's participation and the removal list from one consistent snapshot. */
+async function readJoinState(db, rideId, profileId) {
+  const [ride, participation, removals] = await db.getAll(
+    db.doc(`rides/${rideId}`),
+    db.doc(`rides/${rideId}/participations/${profileId}`),
+    db.doc(`rides/${rideId}/private/removals`),
+  );
+  return {
+    ride: requireRide(ride),
+    participation: participation.exists ? toRecord(participation) : null,
+    isRemoved: removals.exists && removals.get('profileIds').includes(profileId),
+  };
 }
 
-/** Returns `{ ride, participation }`. An existing participation is returned whatever the status. */
-export async function joinRide({ db, getNow }, { profileId }, { rideId }) {
-  const profile = await requireProfile(db, profileId);
+/** An attempt reads only the ride: each further read widens the window for a conflict. */
+function addParticipation(db, participationData) {
+  const { rideId, profileId } = participationData;
+  return runRideTransaction(db, rideId, ({ ride, rideRef, batch }) => {
+    const reason = getJoinRefusal(ride);
+    if (reason) throw createRefusal(reason, `Ride ${rideId} accepts no participant: ${reason}`);
 
-  return runRideTransaction(db, rideId, async ({ ride, rideRef, batch }) => {
+    // The start time may have been edited since `participationData` was built.
+    const rideStartsAt = new Date(ride.startsAt);
     const participationRef = rideRef.collection('participations').doc(profileId);
-    const existingParticipation = await readRecord(participationRef);
-    if (existingParticipation) return { result: { ride, participation: existingParticipation } };
-
-    await assertCanJoin(db, ride, profileId);
-    const participationData = await buildParticipation(db, { ride, profile, now: getNow() });
-    batch.set(participationRef, participationData);
-
-    const participantCount = ride.participantCount + 1;
-    return {
-      rideChanges: { participantCount },
-      result: {
-        ride: withParticipantCount(ride, participantCount),
-        participation: toRecord({ id: profileId, data: () => participationData }),
-      },
-    };
+    batch.create(participationRef, { ...participationData, rideStartsAt });
+    return { rideChanges: { participantCount: ride.participantCount + 1 } };
   });
+}
+
+/**
+ * Returns the stored `{ ride, participation }`, also for a repeated request in any ride status.
+ * `participation` is null only when a concurrent leave or removal has already deleted it.
+ */
+export async function joinRide({ db, getNow }, { profileId }, { rideId }) {
+  const { ride, participation, isRemoved } = await readJoinState(db, rideId, profileId);
+  if (participation) return { ride, participation };
+
+  if (isRemoved) {
+    throw createRefusal('removed-from-ride', `Profile ${profileId} was removed from ${rideId}`);
+  }
+  if (await isBlockedPair(db, profileId, ride.organiserId)) {
+    throw createRefusal('join-blocked', `A block exists between ${profileId} and the organiser`);
+  }
+  const profile = await requireProfile(db, profileId);
+  const participationData = await buildParticipation(db, { ride, profile, now: getNow() });
+
+  // A concurrent duplicate of this request makes the write fail, so the stored state decides.
+  const writeError = await addParticipation(db, participationData).catch((error) => error);
+  const storedState = await readJoinState(db, rideId, profileId);
+  if (!storedState.participation && writeError) throw writeError;
+  return { ride: storedState.ride, participation: storedState.participation };
 }
