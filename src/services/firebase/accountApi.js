@@ -1,0 +1,5 @@
+export function createAccountApi(client) {
+  return {
+    deleteUserAccount: () => client.callFunction('deleteUserAccount', {}),
+  };
+}
