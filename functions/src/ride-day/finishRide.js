@@ -6,7 +6,6 @@ import {
 } from '@rafaga/domain';
 import { readRecords } from '../common/readRecords.js';
 import { runRideTransaction } from '../common/runRideTransaction.js';
-import { filterExistingProfileIds } from './filterExistingProfileIds.js';
 import { addPointsEvent } from './pointsEvents.js';
 import { recordCoRiders } from './recordCoRiders.js';
 
@@ -34,8 +33,7 @@ async function addOrganiserAward({ db, getNow }, batch, ride, participations) {
 export async function finishRide(dependencies, rideId) {
   const { db, getNow } = dependencies;
   const participations = await readRecords(db.collection(`rides/${rideId}/participations`));
-  const profileIds = participations.map((participation) => participation.profileId);
-  await recordCoRiders(db, rideId, await filterExistingProfileIds(db, profileIds));
+  await recordCoRiders(db, rideId, participations);
 
   await runRideTransaction(db, rideId, async ({ ride, batch }) => {
     if (ride.status !== 'started') return {};

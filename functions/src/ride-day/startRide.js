@@ -1,8 +1,9 @@
 import { findStartRefusal } from '@rafaga/domain';
-import { readRecord, readRecords } from '../common/readRecords.js';
-import { createRefusal } from '../common/refusal.js';
+import { readRecord } from '../common/readRecords.js';
 import { runRideTransaction } from '../common/runRideTransaction.js';
 import { addNotifications } from '../notifications/addNotifications.js';
+import { readParticipantIds } from '../rides/readParticipantIds.js';
+import { assertOrganiser } from '../rides/rideGuards.js';
 import { addCheckIn, readAward } from './checkInAward.js';
 import { throwIfRefused } from './throwIfRefused.js';
 
@@ -11,28 +12,19 @@ export function startRide(dependencies, { profileId }, { rideId, position }) {
   const { db, getNow } = dependencies;
 
   return runRideTransaction(db, rideId, async ({ ride, rideRef, batch }) => {
-    if (ride.organiserId !== profileId) {
-      throw createRefusal('not-organiser', `Profile ${profileId} does not organise ride ${rideId}`);
-    }
-    const participationsRef = rideRef.collection('participations');
+    assertOrganiser(ride, profileId);
     if (ride.startedAt !== null) {
-      const participation = await readRecord(participationsRef.doc(profileId));
+      const participation = await readRecord(rideRef.collection('participations').doc(profileId));
       return { result: await readAward(db, ride, participation) };
     }
     throwIfRefused(findStartRefusal(ride, position, getNow()), rideId);
 
-    const [participations, profileSnapshot] = await Promise.all([
-      readRecords(participationsRef),
-      db.doc(`profiles/${profileId}`).get(),
-    ]);
+    const profileSnapshot = await db.doc(`profiles/${profileId}`).get();
     const award = addCheckIn(dependencies, batch, { ride, profileSnapshot, method: 'location' });
     addNotifications(dependencies, batch, {
       kind: 'ride-started',
       ride,
-      recipientIds: [
-        ...participations.map((participation) => participation.profileId),
-        ride.guideId,
-      ],
+      recipientIds: [...(await readParticipantIds(rideRef)), ride.guideId],
       actorId: profileId,
     });
     return {
