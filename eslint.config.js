@@ -49,7 +49,7 @@ const COLOR_LITERAL = {
 };
 
 export default defineConfig(
-  globalIgnores(['build', '**/.expo', '**/android', '**/ios']),
+  globalIgnores(['build', '**/*.generated.js', '**/.expo', '**/android', '**/ios']),
   expoConfig,
   {
     rules: {
@@ -105,6 +105,6 @@ export default defineConfig(
   {
     // Playwright names a fixture's callback `use`, which is not React's hook.
     files: ['test/{e2e,screenshots,support/browser}/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
 );

@@ -13,6 +13,7 @@ const DEFAULT_PORTS = {
   firestoreWebsocket: 9150,
   eventarc: 9299,
   tasks: 9499,
+  functionsDebugger: 9233,
 };
 
 /** Returns every local port. Offsets that are multiples of 10 below 100 never overlap. */

@@ -1,0 +1,57 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { PROJECT_ID } from '../../../dev/emulatorSettings.js';
+import { clearProject } from '../emulatorRequests.js';
+import { expectAccessible } from './accessibility.js';
+import { createConsoleErrorLog } from './consoleErrors.js';
+import { startMailbox } from './mailbox.js';
+import { openPreview } from './preview.js';
+
+async function finishPage(page, testInfo) {
+  if (page.isClosed()) return;
+  if (testInfo.project.name === 'e2e' && testInfo.status === 'passed') await expectAccessible(page);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+}
+
+export const test = baseTest.extend({
+  emptyBackend: [
+    async ({}, use) => {
+      await clearProject(PROJECT_ID);
+      await use();
+    },
+    { auto: true },
+  ],
+
+  mailbox: [
+    async ({}, use) => {
+      const mailbox = await startMailbox();
+      await use(mailbox);
+      await mailbox.stop();
+    },
+    { auto: true },
+  ],
+
+  consoleErrors: async ({}, use) => {
+    const consoleErrors = createConsoleErrorLog();
+    await use(consoleErrors);
+    expect(consoleErrors.getUnexpected(), 'console errors').toEqual([]);
+  },
+
+  /** `openApp(rider, options)` opens the app in the test's `page`. */
+  openApp: async ({ page, consoleErrors }, use, testInfo) => {
+    consoleErrors.watchPage(page);
+    await use((rider, options) => openPreview(page, rider, options));
+    await finishPage(page, testInfo);
+  },
+
+  /** `openAppOnNewDevice(rider, options)` resolves to a page with storage of its own. */
+  openAppOnNewDevice: async ({ browser, consoleErrors }, use, testInfo) => {
+    const pages = [];
+    await use(async (rider, options) => {
+      const page = await browser.newPage();
+      pages.push(page);
+      consoleErrors.watchPage(page);
+      return openPreview(page, rider, options);
+    });
+    for (const page of pages) await finishPage(page, testInfo).finally(() => page.close());
+  },
+});
