@@ -12,6 +12,8 @@ const FIXED_COLORS = {
   accentSoft: '#FFD27A',
   accentHalo: 'rgba(255, 176, 32, 0.28)',
   live: '#0B7A4E',
+  onInverseSuccess: '#5FD6A0',
+  onInverseError: '#FF8A80',
   scrim: 'rgba(5, 10, 20, 0.55)',
   transparent: 'transparent',
 };
@@ -92,4 +94,13 @@ export const AVATAR_COLORS = [
 export const SHADOWS = {
   card: '0px 2px 10px rgba(13, 27, 42, 0.06)',
   floating: '0px 4px 18px rgba(13, 27, 42, 0.16)',
+};
+
+/** Pairs of color token names for tinted elements. */
+export const TONES = {
+  info: { background: 'primaryContainer', content: 'onPrimaryContainer' },
+  neutral: { background: 'surfaceVariant', content: 'textSecondary' },
+  success: { background: 'successContainer', content: 'success' },
+  warning: { background: 'warningContainer', content: 'warning' },
+  error: { background: 'errorContainer', content: 'error' },
 };
