@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useLatestRef } from './useLatestRef.js';
+
+/** While `isActive`, Android's back button calls `onBack` instead of navigating. */
+export function useAndroidBack(isActive, onBack) {
+  const onBackRef = useLatestRef(onBack);
+
+  useEffect(() => {
+    if (!isActive || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBackRef.current();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive, onBackRef]);
+}

@@ -1,0 +1,5 @@
+import { selectIsOffline, useConnectivityStore } from '../../store/connectivityStore.js';
+
+export function useIsOffline() {
+  return useConnectivityStore(selectIsOffline);
+}

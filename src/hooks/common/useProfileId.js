@@ -1,0 +1,5 @@
+import { useRiderScope } from './useRiderScope.js';
+
+export function useProfileId() {
+  return useRiderScope().profileId;
+}

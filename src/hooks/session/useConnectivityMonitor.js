@@ -1,0 +1,46 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { selectIsOffline, useConnectivityStore } from '../../store/connectivityStore.js';
+import { useServices } from '../common/useServices.js';
+
+const PROBE_INTERVAL_MS = 5000;
+
+function setServerReachable(isServerReachable) {
+  if (isServerReachable === useConnectivityStore.getState().isServerReachable) return;
+  useConnectivityStore.setState({ isServerReachable });
+}
+
+function handleNetworkState(api, { isConnected }) {
+  // `null` means unknown.
+  const isDeviceOffline = isConnected === false;
+  if (isDeviceOffline === useConnectivityStore.getState().isDeviceOffline) return;
+  if (!isDeviceOffline) api.connection.reconnect();
+  useConnectivityStore.setState({ isDeviceOffline, isServerReachable: true });
+}
+
+/** Keeps the connectivity store current from NetInfo and request outcomes, and refetches on return. */
+export function useConnectivityMonitor(profileId) {
+  const { api } = useServices();
+  const isOffline = useConnectivityStore(selectIsOffline);
+  const isDeviceOffline = useConnectivityStore((state) => state.isDeviceOffline);
+
+  useEffect(() => NetInfo.addEventListener((state) => handleNetworkState(api, state)), [api]);
+  useEffect(() => api.connection.subscribeToReachability(setServerReachable), [api]);
+  useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  // After a failed request on a connected device, no event announces that the server is back.
+  useEffect(() => {
+    if (!isOffline || isDeviceOffline || profileId === null) return undefined;
+    const intervalId = setInterval(() => api.connection.probeServer(profileId), PROBE_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, [api, profileId, isOffline, isDeviceOffline]);
+}
