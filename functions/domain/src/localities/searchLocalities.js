@@ -3,28 +3,22 @@ import { getLocalityAt, getProvinceCodes, getSearchTexts } from './localityTable
 import { splitNameWords } from './nameWords.js';
 
 const MAX_RESULT_COUNT = 30;
+const NAME_RANK_COUNT = 3;
 
-/** Returns the row indexes that match `words`, grouped from the best kind of match to the worst. */
-function findMatchGroups(words) {
-  const searchTexts = getSearchTexts();
-  const provinceCodes = getProvinceCodes();
-  const wordStarts = words.map((word) => ` ${word}`);
-  const nameStart = `|${wordStarts.join('')}`;
-  const wholeName = `${nameStart}|`;
-  const groups = { wholeName: [], nameStart: [], nameWords: [], withProvince: [] };
+/** Returns 0 when `terms` are a whole name, 1 when they begin a name, and otherwise 2. */
+function getNameRank(searchText, terms) {
+  const nameStart = `|${terms.join('')}`;
+  if (searchText.includes(`${nameStart}|`)) return 0;
+  return searchText.includes(nameStart) ? 1 : 2;
+}
 
-  searchTexts.forEach((searchText, index) => {
-    if (!searchText.includes(wordStarts[0])) return;
-    const absentWords = wordStarts.filter((wordStart) => !searchText.includes(wordStart));
-    const provinceText = PROVINCES[provinceCodes[index]].searchText;
+/** Returns the rank of a row, where lower is better, or null when a term matches nothing. */
+function getRank(searchText, provinceText, terms) {
+  const nameTerms = terms.filter((term) => searchText.includes(term));
+  if (nameTerms.length === terms.length) return getNameRank(searchText, terms);
 
-    if (searchText.includes(wholeName)) groups.wholeName.push(index);
-    else if (searchText.includes(nameStart)) groups.nameStart.push(index);
-    else if (absentWords.length === 0) groups.nameWords.push(index);
-    else if (absentWords.every((word) => provinceText.includes(word)))
-      groups.withProvince.push(index);
-  });
-  return Object.values(groups);
+  const isMatch = terms.every((term) => nameTerms.includes(term) || provinceText.includes(term));
+  return isMatch ? NAME_RANK_COUNT + getNameRank(searchText, nameTerms) : null;
 }
 
 /**
@@ -33,7 +27,16 @@ function findMatchGroups(words) {
  * Whole names rank first, then names that begin with `query`; population breaks ties.
  */
 export function searchLocalities(query) {
-  const words = splitNameWords(query);
-  if (words.length === 0) return [];
-  return findMatchGroups(words).flat().slice(0, MAX_RESULT_COUNT).map(getLocalityAt);
+  // With its leading space, a term matches only the beginning of a word.
+  const terms = splitNameWords(query).map((word) => ` ${word}`);
+  if (terms.length === 0) return [];
+
+  const provinceCodes = getProvinceCodes();
+  const indexesByRank = Array.from({ length: 2 * NAME_RANK_COUNT }, () => []);
+  getSearchTexts().forEach((searchText, index) => {
+    if (!searchText.includes(terms[0])) return;
+    const rank = getRank(searchText, PROVINCES[provinceCodes[index]].searchText, terms);
+    if (rank !== null) indexesByRank[rank].push(index);
+  });
+  return indexesByRank.flat().slice(0, MAX_RESULT_COUNT).map(getLocalityAt);
 }
