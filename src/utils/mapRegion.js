@@ -1,4 +1,4 @@
-import { KM_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from '@rafaga/domain';
+import { getDistanceKm } from '@rafaga/domain';
 
 /** Leaves room for the markers at the edges of a route. */
 const ROUTE_MARGIN_FACTOR = 1.35;
@@ -25,7 +25,9 @@ export function getRegionForPoints(points) {
 
 /** Returns the region that shows the whole circle of `radiusKm` around `center`. */
 export function getRegionForRadius(center, radiusKm) {
-  const latDelta = (2 * radiusKm * RADIUS_MARGIN_FACTOR) / KM_PER_LATITUDE_DEGREE;
-  const lngDelta = latDelta / Math.cos(center.lat * RADIANS_PER_DEGREE);
-  return { lat: center.lat, lng: center.lng, latDelta, lngDelta };
+  const { lat, lng } = center;
+  const spanKm = 2 * radiusKm * RADIUS_MARGIN_FACTOR;
+  const latDelta = spanKm / getDistanceKm(center, { lat: lat + 1, lng });
+  const lngDelta = spanKm / getDistanceKm(center, { lat, lng: lng + 1 });
+  return { lat, lng, latDelta, lngDelta };
 }

@@ -1,5 +1,4 @@
-import { RADIANS_PER_DEGREE } from '@rafaga/domain';
-
+const RADIANS_PER_DEGREE = Math.PI / 180;
 const MIN_SCALE = 15;
 const MAX_SCALE = 40_000;
 
