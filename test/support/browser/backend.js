@@ -1,4 +1,7 @@
-import { dependencies } from '../../../scripts/common/localBackend.js';
+import { TEST_LOGIN_ID } from '../../../dev/seed/riders.js';
+import { seedDatabase } from '../../../dev/seed/seedDatabase.js';
+import { readRecord } from '../../../functions/src/common/readRecords.js';
+import { dependencies, runWithoutTriggers } from '../../../scripts/common/localBackend.js';
 import { createFactories } from '../factories.js';
 
 export { dependencies };
@@ -16,4 +19,10 @@ export async function addRider({ email, ...fields } = {}) {
     email: email ?? `${profile.id}@example.com`,
   });
   return { ...profile, email: user.email };
+}
+
+/** Adds the development seed, which takes several seconds, and resolves to its test login. */
+export async function addSampleData({ hasRideDay = false } = {}) {
+  await runWithoutTriggers(() => seedDatabase(dependencies, { hasRideDay }));
+  return readRecord(db.doc(`profiles/${TEST_LOGIN_ID}`));
 }

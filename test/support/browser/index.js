@@ -7,6 +7,7 @@ export {
   addParticipation,
   addRide,
   addRider,
+  addSampleData,
   auth,
   db,
   dependencies,
