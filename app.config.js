@@ -1,4 +1,3 @@
-import packageJson from './package.json' with { type: 'json' };
 import { LIGHT_COLORS } from './src/constants/colors.js';
 
 const APPLICATION_ID = 'es.rafaga.app';
@@ -106,7 +105,6 @@ export default function createAppConfig() {
     name: 'Ráfaga',
     slug: 'rafaga',
     scheme: 'rafaga',
-    version: packageJson.version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
