@@ -73,6 +73,10 @@ export const DARK_COLORS = {
 /** White text keeps 4.5:1 contrast over the whole gradient. */
 export const BRAND_GRADIENT = [FIXED_COLORS.brand, FIXED_COLORS.brandNight];
 
+/** These continue the top and bottom edges of the sign-in landscape. */
+export const SKY_GRADIENT = ['#8FB7EE', '#8FB7EE', FIXED_COLORS.brandNight];
+export const GROUND_GRADIENT = ['#1F4E8F', FIXED_COLORS.brandNight];
+
 export const MOTORCYCLE_COLOR_VALUES = {
   blue: '#2F70C7',
   red: '#D63B30',

@@ -1,4 +1,4 @@
-import { MADRID_TIME_ZONE } from '@rafaga/domain';
+import { formatTypedDuration, MADRID_TIME_ZONE } from '@rafaga/domain';
 import { formatInTimeZone } from 'date-fns-tz';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
@@ -35,21 +35,13 @@ export function createFormatter(language, t) {
   /** `Sunday 17 January` */
   const formatLongDate = (time, timeZone) => formatPattern(time, longDatePattern, timeZone);
 
-  /** `45 min`, `2 h` or `3 h 20` */
-  function formatMinutes(totalMinutes) {
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
-    if (hours === 0) return `${minutes} min`;
-    return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
-  }
-
   return {
     formatPattern,
     formatNumber,
     formatTime,
     formatDate,
     formatLongDate,
-    formatMinutes,
+    formatMinutes: formatTypedDuration,
     formatKm: (km) => `${formatNumber(Math.round(km))} km`,
     formatDateTime: (time, timeZone) =>
       `${formatDate(time, timeZone)} · ${formatTime(time, timeZone)}`,

@@ -24,5 +24,5 @@ export function ScrollScreen({ header, actions, children, ...scrollProps }) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  content: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
 });

@@ -1,0 +1,56 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GROUND_GRADIENT, SKY_GRADIENT } from '../../constants/colors.js';
+import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
+import { useStyles } from '../../hooks/common/useStyles.js';
+import { BrandBackdrop } from '../common/BrandBackdrop.js';
+import { RoadScene } from '../illustrations/RoadScene.js';
+
+const SCENE_ASPECT_RATIO = 390 / 300;
+
+/** Height below the focused field that holds its error and the submit button. */
+const KEYBOARD_OFFSET = 130;
+
+/** The landscape above `heading` and a card with `children`. `topAction` floats over the sky. */
+export function SignInLayout({ heading, topAction, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+
+  return (
+    <BrandBackdrop statusBarStyle="dark" colors={SKY_GRADIENT}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_OFFSET}
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+      >
+        <RoadScene width={width} height={width / SCENE_ASPECT_RATIO} aria-hidden />
+        <LinearGradient
+          colors={GROUND_GRADIENT}
+          style={[styles.ground, { paddingBottom: insets.bottom + SPACING.lg }]}
+        >
+          {heading}
+          <View style={styles.card}>{children}</View>
+        </LinearGradient>
+        <View style={[styles.topAction, { top: insets.top + SPACING.sm }]}>{topAction}</View>
+      </KeyboardAwareScrollView>
+    </BrandBackdrop>
+  );
+}
+
+const createStyles = (colors) => ({
+  content: { flexGrow: 1 },
+  // The overlap hides a seam when the scene's height is fractional.
+  ground: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.xl,
+    marginTop: -1,
+    padding: GUTTER,
+  },
+  card: { gap: 14, padding: 18, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
+  topAction: { position: 'absolute', left: GUTTER },
+});
