@@ -28,8 +28,11 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
     }
 
+    // The pattern counts code points, as the forms do; `size()` would count an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.trim() != ''
+        && value.matches('.{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isId(value) {

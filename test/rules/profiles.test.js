@@ -25,7 +25,7 @@ const SERVER_FIELDS = [
 const VALID_CHANGES = [
   { displayName: 'Ñ'.repeat(DISPLAY_NAME_LENGTH.minLength) },
   { displayName: 'Ñ'.repeat(DISPLAY_NAME_LENGTH.maxLength) },
-  { displayName: '🏍'.repeat(DISPLAY_NAME_LENGTH.maxLength / 2) },
+  { displayName: '🏍'.repeat(DISPLAY_NAME_LENGTH.maxLength) },
   { homeLocality: 'Torre del Mar', homeLocalityId: 'gn-2510309' },
   { discoverable: false },
   { primaryMotorcycleId: 'mt-07' },
@@ -37,6 +37,7 @@ const INVALID_CHANGES = [
   { displayName: 'a'.repeat(DISPLAY_NAME_LENGTH.minLength - 1) },
   { displayName: 'a'.repeat(DISPLAY_NAME_LENGTH.maxLength + 1) },
   { displayName: '   ' },
+  { displayName: 'Ana\nRuiz' },
   { displayName: ['A', 'B'] },
   { homeLocality: '' },
   { homeLocality: 'a'.repeat(101) },
