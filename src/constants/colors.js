@@ -2,6 +2,7 @@
 const FIXED_COLORS = {
   white: '#FFFFFF',
   ink: '#0D1B2A',
+  inkSecondary: '#566376',
   brand: '#2F70C7',
   brandDeep: '#235495',
   brandNight: '#132F57',
