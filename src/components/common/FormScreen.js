@@ -7,7 +7,13 @@ import { ActionBar } from './ActionBar.js';
 import { Screen } from './Screen.js';
 
 /** A screen with text fields. It keeps the focused field and `actions` above the keyboard. */
-export function FormScreen({ header, actions, scrollRef, children }) {
+export function FormScreen({
+  header,
+  actions,
+  scrollRef,
+  spaceBelowField = SPACING.xxl,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const [barHeight, setBarHeight] = useState(0);
   const heightAboveKeyboard = Math.max(0, barHeight - insets.bottom);
@@ -17,7 +23,7 @@ export function FormScreen({ header, actions, scrollRef, children }) {
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={heightAboveKeyboard + SPACING.xxl}
+        bottomOffset={heightAboveKeyboard + spaceBelowField}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

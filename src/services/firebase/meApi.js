@@ -11,15 +11,20 @@ import {
   where,
 } from 'firebase/firestore';
 
-const ORGANISED_RIDE_PAGE_SIZE = 20;
+const ORGANISED_RIDE_PAGE_SIZE = 10;
 
 export function createMeApi(client) {
   const getAvailabilityRef = (profileId) =>
     collection(client.db, 'profiles', profileId, 'availability');
 
   return {
+    /** Emits an array of availability keys. */
     subscribeToAvailability: (profileId, onData, onError) =>
-      client.subscribeToRecords(getAvailabilityRef(profileId), onData, onError),
+      client.subscribeToRecords(
+        getAvailabilityRef(profileId),
+        (records) => onData(records.map(({ id }) => id)),
+        onError,
+      ),
 
     /** `addedSlots` and `removedSlots` are arrays of `{ weekday, slot }`. */
     saveAvailability: (profileId, { addedSlots, removedSlots }) =>

@@ -1,5 +1,5 @@
 function compareByAge(first, second) {
-  return first.createdAt - second.createdAt || first.id.localeCompare(second.id);
+  return first.createdAt - second.createdAt;
 }
 
 /** Returns `motorcycles` in display order: the primary one first, then oldest to newest. */
