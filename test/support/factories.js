@@ -7,7 +7,7 @@ export const QR_SECRET = '0123456789abcdef0123456789abcdef';
 const TIME_FIELD_PATTERN = /At$/;
 
 /** Inverts `toRecord`: drops `id` and converts times from milliseconds. */
-function toDocument({ id, ...fields }) {
+export function toDocument({ id, ...fields }) {
   return Object.fromEntries(
     Object.entries(fields).map(([name, value]) => [
       name,

@@ -4,6 +4,7 @@ import './mockAsyncStorage.js';
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  ...require('./BottomSheetModal.js'),
 }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -19,3 +20,9 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 require('react-native-reanimated').setUpTests();
+
+// @react-navigation/stack triggers this warning on import, in every test file.
+const printWarning = console.warn;
+console.warn = (message, ...args) => {
+  if (!/^InteractionManager has been deprecated/.test(message)) printWarning(message, ...args);
+};

@@ -1,0 +1,10 @@
+export {
+  buildMotorcycle,
+  buildParticipation,
+  buildProfile,
+  buildRide,
+  getPointNorthOf,
+  SEVILLA,
+} from '../records.js';
+export { createSubscription } from './createFakeApi.js';
+export { flushUpdates, renderScreen, setOffline } from './renderScreen.js';
