@@ -1,4 +1,5 @@
-module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Rewrites imports from Paper's index, so a release holds only the components in use.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };
