@@ -9,9 +9,8 @@ export function EmptyState({ illustration: Illustration, icon, title, message, s
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.container, style]}>
-      {Illustration ? (
-        <Illustration width={240} height={160} aria-hidden />
-      ) : (
+      {Illustration && <Illustration width={240} height={160} aria-hidden />}
+      {icon && (
         <View style={styles.iconCircle}>
           <Icon icon={icon} color="primary" size={36} strokeWidth={1.75} />
         </View>

@@ -31,6 +31,11 @@ export function createRidesApi(client) {
     subscribeToParticipants: (scope, onData, onError) =>
       client.subscribeToRecords(getParticipantsQuery(scope), onData, onError),
 
+    subscribeToParticipation({ rideId, profileId }, onData, onError) {
+      const participationRef = doc(db, 'rides', rideId, 'participations', profileId);
+      return client.subscribeToRecord(participationRef, onData, onError);
+    },
+
     /** Emits the participations of `profileId` in rides that start at `minStartsAt` or later. */
     subscribeToMyParticipations({ profileId, minStartsAt }, onData, onError) {
       const myParticipations = query(

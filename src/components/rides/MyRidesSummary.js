@@ -1,0 +1,87 @@
+import { isRideListed } from '@rafaga/domain';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RADIUS, SPACING } from '../../constants/layout.js';
+import { useFormat } from '../../hooks/common/useFormat.js';
+import { useNow } from '../../hooks/common/useNow.js';
+import { useStyles } from '../../hooks/common/useStyles.js';
+import { useMyRides } from '../../hooks/rides/useMyRides.js';
+import { useOpenRide } from '../../hooks/rides/useOpenRide.js';
+import { Icon } from '../common/Icon.js';
+import { Text } from '../common/Text.js';
+import { Touchable } from '../common/Touchable.js';
+import { LiveBanner } from '../ride-day/LiveBanner.js';
+import { RideCard } from './RideCard.js';
+
+function NextRide({ ride, onPress }) {
+  const { t } = useTranslation('rides');
+  const styles = useStyles(createStyles);
+  const dateTime = useFormat().formatDateTime(ride.startsAt, ride.timeZone);
+
+  return (
+    <Touchable
+      label={`${t('nextRide')}, ${ride.title}, ${dateTime}`}
+      pressedScale={0.99}
+      onPress={onPress}
+      style={styles.nextRide}
+    >
+      <Icon icon={CalendarCheck} color="onPrimaryContainer" size={22} />
+      <View style={styles.texts}>
+        <Text variant="caption" color="onPrimaryContainer">
+          {t('nextRide')}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={1}>{`${dateTime} · ${ride.title}`}</Text>
+      </View>
+      <Icon icon={ChevronRight} color="onPrimaryContainer" size={18} />
+    </Touchable>
+  );
+}
+
+/** My rides under way, my next ride and the rides that I have not published yet, whatever the filters. */
+export function MyRidesSummary() {
+  const myRides = useMyRides();
+  const openRide = useOpenRide();
+  const now = useNow();
+  const rides = myRides.map(({ ride }) => ride);
+  const nextRide = rides.find(
+    (ride) => !ride.isPending && ride.status === 'scheduled' && isRideListed(ride, now),
+  );
+
+  return (
+    <>
+      {myRides.map(({ ride, participation }) =>
+        ride.isPending ? null : (
+          <LiveBanner
+            key={ride.id}
+            ride={ride}
+            participation={participation}
+            onPress={() => openRide(ride)}
+          />
+        ),
+      )}
+      {nextRide && <NextRide ride={nextRide} onPress={() => openRide(nextRide)} />}
+      {rides
+        .filter((ride) => ride.isPending)
+        .map((ride) => (
+          <RideCard key={ride.id} ride={ride} />
+        ))}
+    </>
+  );
+}
+
+const createStyles = (colors) => ({
+  nextRide: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.primaryHalo,
+    backgroundColor: colors.primaryContainer,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGaragePoint } from '../../hooks/common/useGaragePoint.js';
+import { useServices } from '../../hooks/common/useServices.js';
+import { useOriginChoices } from '../../hooks/rides/useOriginChoices.js';
+import { useSearchOrigin } from '../../hooks/rides/useSearchOrigin.js';
+import { getErrorMessage } from '../../i18n/index.js';
+import { Button } from '../common/Button.js';
+import { Notice } from '../common/Notice.js';
+import { RadioRow } from '../common/RadioRow.js';
+import { Sheet } from '../common/Sheet.js';
+import { ORIGIN_ICONS } from './originIcons.js';
+
+/** Chooses where distances are measured from. `children` are further controls, such as the radius. */
+export function OriginSheet({ isOpen, onClose, children }) {
+  const { t } = useTranslation('rides');
+  const navigation = useNavigation();
+  const { system } = useServices();
+  const origin = useSearchOrigin();
+  const hasGarage = Boolean(useGaragePoint().data);
+  const choices = useOriginChoices();
+  const { isLocationDenied, isLocating, positionError } = choices;
+
+  const getRowProps = (kind, hint) => ({
+    icon: ORIGIN_ICONS[kind],
+    title: t(`origin.${kind}`),
+    subtitle: hint ?? (origin?.kind === kind ? origin.name : undefined),
+    isSelected: origin?.kind === kind,
+  });
+
+  function editGaragePoint() {
+    onClose();
+    navigation.navigate('EditProfile');
+  }
+
+  function searchLocality() {
+    onClose();
+    choices.chooseLocality();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('origin.title')}>
+      <View role="radiogroup" aria-label={t('origin.title')}>
+        <RadioRow {...getRowProps('garage')} disabled={!hasGarage} onPress={choices.chooseGarage} />
+        <RadioRow
+          {...getRowProps('position', isLocating ? t('origin.locating') : undefined)}
+          disabled={isLocationDenied}
+          onPress={choices.choosePosition}
+        />
+        <RadioRow {...getRowProps('locality')} onPress={searchLocality} />
+      </View>
+      {!hasGarage && (
+        <Notice
+          tone="neutral"
+          icon={ORIGIN_ICONS.garage}
+          message={t('origin.noGarage')}
+          action={{ label: t('origin.setGarage'), onPress: editGaragePoint }}
+        />
+      )}
+      {isLocationDenied && (
+        <Notice
+          tone="neutral"
+          icon={ORIGIN_ICONS.position}
+          message={t('origin.locationDenied')}
+          action={{ label: t('actions.openSettings'), onPress: () => system.openSettings() }}
+        />
+      )}
+      {positionError && positionError.reason !== 'location-denied' && (
+        <Notice tone="error" message={getErrorMessage(positionError)} />
+      )}
+      {children}
+      <Button label={t('actions.done')} onPress={onClose} />
+    </Sheet>
+  );
+}
