@@ -58,10 +58,9 @@ function createTypedSchema(parseText) {
   });
 }
 
-const routePointSchema = z.object(
-  { ...pointSchema.shape, label: createLineSchema(RIDE_BOUNDS.label) },
-  'required',
-);
+export const pointLabelSchema = createLineSchema(RIDE_BOUNDS.label);
+
+const routePointSchema = z.object({ ...pointSchema.shape, label: pointLabelSchema }, 'required');
 
 const tagsSchema = z
   .array(z.enum(RIDE_TAGS))
@@ -93,7 +92,7 @@ export const rideInputSchema = z.object({ rideId: idSchema, ...rideFields });
 export const removeParticipantInputSchema = z.object({ rideId: idSchema, profileId: idSchema });
 
 /**
- * Returns the schema of the ride form: the server's fields, with `km` and `minutes` as typed text,
+ * Returns the schema of the ride form: the server's fields, with the three numbers as typed text,
  * plus the checks that the handlers make. `savedRide` is the ride being edited, or null.
  */
 export function createRideFormSchema({ now, savedRide }) {
@@ -103,7 +102,9 @@ export function createRideFormSchema({ now, savedRide }) {
       const issue = startsAt === savedRide?.startsAt ? null : getStartTimeIssue(startsAt, now);
       if (issue) context.addIssue(issue);
     }),
-    riderLimit: rideFields.riderLimit.min(savedRide?.participantCount ?? 0, 'limit-below-joined'),
+    riderLimit: createTypedSchema(parseTypedNumber).pipe(
+      rideFields.riderLimit.min(savedRide?.participantCount ?? 0, 'limit-below-joined'),
+    ),
     km: createTypedSchema(parseTypedKm).pipe(rideFields.km),
     minutes: createTypedSchema(parseTypedDuration).pipe(rideFields.minutes),
   });

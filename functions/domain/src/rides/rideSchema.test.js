@@ -19,6 +19,7 @@ function parseForm(changes, savedRide = null) {
   const values = { ...INPUT, ...changes };
   return createRideFormSchema({ now: NOW, savedRide }).safeParse({
     ...values,
+    riderLimit: String(values.riderLimit),
     km: String(values.km),
     minutes: `${values.minutes} min`,
   });
