@@ -7,6 +7,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AppProviders } from './AppProviders.js';
 import { NavigationRoot } from './navigation/NavigationRoot.js';
 import { useLanguageStore } from './store/languageStore.js';
+import { useNotificationStore } from './store/notificationStore.js';
 import { useRideLinkStore } from './store/rideLinkStore.js';
 import { useSessionStore } from './store/sessionStore.js';
 
@@ -28,6 +29,7 @@ export function App({ services }) {
     useSessionStore(selectIsRestored),
     useLanguageStore(selectIsRestored),
     useRideLinkStore(selectIsRestored),
+    useNotificationStore(selectIsRestored),
   ];
 
   if (!(areFontsLoaded || fontError) || restoredStates.includes(false)) return null;

@@ -76,7 +76,7 @@ export const BRAND_GRADIENT = [FIXED_COLORS.brand, FIXED_COLORS.brandNight];
 
 /** These continue the top and bottom edges of the sign-in landscape. */
 export const SKY_GRADIENT = ['#8FB7EE', '#8FB7EE', FIXED_COLORS.brandNight];
-export const GROUND_GRADIENT = ['#1F4E8F', FIXED_COLORS.brandNight];
+export const GROUND_GRADIENT = ['#2158A3', FIXED_COLORS.brandNight];
 
 export const MOTORCYCLE_COLOR_VALUES = {
   blue: '#2F70C7',

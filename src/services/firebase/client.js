@@ -52,7 +52,7 @@ export function createClient({ auth, db, functions }, onReachabilityChange = () 
       clearTimeout(timeoutId);
       const apiError = toApiError(error);
       onReachabilityChange(apiError.reason === 'permission-denied');
-      onError(apiError);
+      onError?.(apiError);
     }
 
     const unsubscribe = onSnapshot(
