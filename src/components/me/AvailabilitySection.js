@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout.js';
-import { useProfileId } from '../../hooks/common/useProfileId.js';
-import { useAvailability } from '../../hooks/me/useAvailability.js';
+import { useMyAvailability } from '../../hooks/me/useMyAvailability.js';
 import { QueryBoundary } from '../common/QueryBoundary.js';
 import { SectionHeader } from '../common/SectionHeader.js';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton.js';
@@ -13,7 +12,7 @@ import { AvailabilityGrid } from './AvailabilityGrid.js';
 export function AvailabilitySection() {
   const { t } = useTranslation('me');
   const navigation = useNavigation();
-  const availability = useAvailability(useProfileId());
+  const availability = useMyAvailability();
   const editAction = {
     label: t('actions.edit'),
     'aria-label': t('availability.edit'),

@@ -52,8 +52,8 @@ export function ProfileSection({ profile }) {
           onPress={openEditor}
         />
         <SwitchRow
-          label={t('profile.discoverable')}
-          description={t(isDiscoverable ? 'profile.discoverableOn' : 'profile.discoverableOff')}
+          label={t('profile:discoverable.label')}
+          description={t(isDiscoverable ? 'profile:discoverable.on' : 'profile:discoverable.off')}
           value={isDiscoverable}
           disabled={saving.isPending}
           onChange={(discoverable) => saving.mutate(discoverable)}
