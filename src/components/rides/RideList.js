@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACING } from '../../constants/layout.js';
 import { usePullToRefresh } from '../../hooks/common/usePullToRefresh.js';
+import { RefusedRideNotices } from '../organiser/RefusedRideNotices.js';
 import { MyRidesSummary } from './MyRidesSummary.js';
 import { RideCard } from './RideCard.js';
 import { RideCardsSkeleton } from './RideCardsSkeleton.js';
@@ -36,6 +37,7 @@ export function RideList({ search, criteria, originBar }) {
             <WindowSelector />
             <TagFilter />
           </View>
+          <RefusedRideNotices />
           <MyRidesSummary />
           <RideSearchNotice search={search} />
         </View>
