@@ -1,3 +1,4 @@
+import { deleteSignInRecords } from '../auth/signInRecords.js';
 import { removeReferences } from './removeReferences.js';
 import { withdrawFromRides } from './withdrawFromRides.js';
 
@@ -25,6 +26,7 @@ export async function deleteUserAccount(dependencies, { profileId }) {
 
   await withdrawFromRides(dependencies, profileId);
   await removeReferences(dependencies, profileId);
+  if (user?.email) await deleteSignInRecords(db, user.email);
   await deleteProfile(db, profileId);
   if (user) await auth.deleteUser(profileId);
   return {};

@@ -1,4 +1,3 @@
-import { sortGarage, toMotorcycleCopy } from '@rafaga/domain';
 import { isBlockedPair, readRecords, requireProfile, requireRide } from '../common/readRecords.js';
 import { createRefusal } from '../common/refusal.js';
 
@@ -47,7 +46,7 @@ export async function getCoParticipantProfile({ db }, caller, { rideId, profileI
   ]);
   return {
     profile: Object.fromEntries(SHARED_PROFILE_FIELDS.map((name) => [name, profile[name]])),
-    motorcycles: sortGarage(motorcycles, profile.primaryMotorcycleId).map(toMotorcycleCopy),
+    motorcycles,
     availabilityKeys: availability.map(({ id }) => id),
   };
 }

@@ -1,4 +1,4 @@
-import { sortGarage, toMotorcycleCopy, withProfileDefaults } from '@rafaga/domain';
+import { withProfileDefaults } from '@rafaga/domain';
 import {
   collection,
   doc,
@@ -56,7 +56,7 @@ export function createRidersApi(client) {
     ]);
     return {
       profile: withProfileDefaults(profile),
-      motorcycles: sortGarage(motorcycles, profile.primaryMotorcycleId).map(toMotorcycleCopy),
+      motorcycles,
       availabilityKeys: availability.map(({ id }) => id),
     };
   }

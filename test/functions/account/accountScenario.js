@@ -1,4 +1,6 @@
 import { DAY_MS } from '@rafaga/domain';
+import { requestCode } from '../../../functions/src/auth/requestCode.js';
+import { getDigest } from '../../../functions/src/auth/signInRecords.js';
 import { addPointsEvent } from '../../../functions/src/ride-day/pointsEvents.js';
 import { recordCoRiders } from '../../../functions/src/ride-day/recordCoRiders.js';
 import { reportContent } from '../../../functions/src/riders/reportContent.js';
@@ -16,7 +18,7 @@ import {
 } from '../../support/server/index.js';
 
 export const RIDER = { id: 'rider-7f3a', displayName: 'Zoraida Quintanilla' };
-export const RIDER_EMAIL = 'zq.moto@example.com';
+const RIDER_EMAIL = 'zq.moto@example.com';
 
 const FINISHED = { status: 'finished', startsAt: NOW - 7 * DAY_MS };
 const GUIDED_BY_RIDER = { guideId: RIDER.id, guideName: RIDER.displayName };
@@ -88,6 +90,7 @@ async function addReports(dependencies, rider, coRider, ride) {
 /** Adds a rider who appears in every collection, and a co-rider who shares rides with them. */
 export async function addAccountScenario(dependencies) {
   await auth.createUser({ uid: RIDER.id, email: RIDER_EMAIL });
+  await requestCode(dependencies, createCaller(null), { email: RIDER_EMAIL, language: 'en' });
   const rider = await addRider({ ...RIDER, garagePoint: SEVILLA });
   const coRider = await addRider({ id: 'co-rider', points: 130, totalKm: 120, level: 2 });
   await addMotorcycle(rider);
@@ -118,6 +121,11 @@ export async function findRiderTraces() {
     ...users.map((user) => `auth: ${JSON.stringify(user)}`),
     ...(await dumpDocuments(db)),
   ];
-  const identifiers = [RIDER.id, RIDER_EMAIL, ...RIDER.displayName.toLowerCase().split(' ')];
+  const identifiers = [
+    RIDER.id,
+    RIDER_EMAIL,
+    getDigest(RIDER_EMAIL),
+    ...RIDER.displayName.toLowerCase().split(' '),
+  ];
   return lines.filter((line) => identifiers.some((text) => line.toLowerCase().includes(text)));
 }

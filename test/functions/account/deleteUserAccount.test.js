@@ -40,6 +40,7 @@ test('before deletion the scan finds the rider in Auth and in each collection', 
       'rateLimits',
       'reports',
       'rides',
+      'signInCodes',
     ]),
   );
 });
