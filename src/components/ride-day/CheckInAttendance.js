@@ -11,7 +11,14 @@ import { SectionHeader } from '../common/SectionHeader.js';
 import { ParticipantRow } from '../rides/ParticipantRow.js';
 
 function ParticipantGroup({ title, ride, participations, trailing }) {
+  const { t } = useTranslation('rideDay');
   if (participations.length === 0) return null;
+
+  function getRoleLabel({ id }) {
+    if (id === ride.organiserId) return t('code.organiser');
+    return id === ride.guideId ? t('code.guide') : null;
+  }
+
   return (
     <View>
       <SectionHeader title={title} isOverline />
@@ -19,8 +26,8 @@ function ParticipantGroup({ title, ride, participations, trailing }) {
         {participations.map((participation) => (
           <ParticipantRow
             key={participation.id}
-            ride={ride}
             participation={participation}
+            roleLabel={getRoleLabel(participation)}
             trailing={trailing}
           />
         ))}

@@ -23,11 +23,11 @@ export function CheckInCapture({ ride }) {
   const enqueueAction = useEnqueueAction();
   const submitProof = (proof) => enqueueAction({ type: 'checkIn', rideId: ride.id, proof });
   const { failure, locate } = usePositionProof(ride, submitProof);
-  const isCameraDenied = usePermission('camera').status === 'denied';
+  const cameraPermission = usePermission('camera');
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isScannerChosen, setIsScannerChosen] = useState(false);
 
-  const canScan = !isCameraDenied && !hasCameraFailed;
+  const canScan = cameraPermission.status !== 'denied' && !hasCameraFailed;
   const isLocationDenied = failure?.reason === 'location-denied';
   const settingsAction = { label: t('actions.openSettings'), onPress: () => system.openSettings() };
   const locateAction = {
@@ -50,6 +50,7 @@ export function CheckInCapture({ ride }) {
     return (
       <ScannerStep
         rideId={ride.id}
+        cameraPermission={cameraPermission}
         onProof={submitProof}
         onCameraError={handleCameraError}
         actions={<Button variant="tonal" {...(isLocationDenied ? settingsAction : locateAction)} />}

@@ -2,16 +2,22 @@ import { findCodeRefusal } from '@rafaga/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLatestRef } from '../../hooks/common/useLatestRef.js';
-import { usePermission } from '../../hooks/common/usePermission.js';
 import { getRefusalMessage } from '../../hooks/ride-day/getRefusalMessage.js';
 import { showToast } from '../../store/toastStore.js';
 import { CheckInStep } from './CheckInStep.js';
 import { Viewfinder } from './Viewfinder.js';
 
 /** Asks for the camera, and calls `onProof({ code })` with a check-in code of `rideId`. */
-export function ScannerStep({ rideId, onProof, onCameraError, actions, children }) {
+export function ScannerStep({
+  rideId,
+  cameraPermission,
+  onProof,
+  onCameraError,
+  actions,
+  children,
+}) {
   const { t } = useTranslation('rideDay');
-  const { status, requestPermission } = usePermission('camera');
+  const { status, requestPermission } = cameraPermission;
   const requestPermissionRef = useLatestRef(requestPermission);
 
   useEffect(() => {
