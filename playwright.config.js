@@ -8,6 +8,7 @@ const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
 export default defineConfig({
   outputDir: 'build/test-results',
   forbidOnly: true,
+  globalTeardown: './test/support/browser/checkIndexes.js',
   // Triggers fire for one emulator project only, and every test clears it.
   workers: 1,
   timeout: 60_000,

@@ -27,12 +27,13 @@ export function createFactories(db, getNow) {
     return profile;
   }
 
-  /** The first motorcycle becomes the primary one, in Firestore and on the `owner` record. */
+  /** Updates the owner's profile and the `owner` record. The first motorcycle becomes primary. */
   async function addMotorcycle(owner, { createdAt = getNow(), ...fields } = {}) {
     const motorcycle = buildMotorcycle({ id: randomUUID(), ...fields });
     const record = { ...motorcycle, ownerId: owner.id, createdAt };
     owner.primaryMotorcycleId ??= motorcycle.id;
     owner.primaryMotorcycle ??= motorcycle;
+    owner.motorcycleTypes[motorcycle.type] = true;
     await db
       .batch()
       .set(db.doc(`profiles/${owner.id}/motorcycles/${motorcycle.id}`), toDocument(record))

@@ -1,0 +1,35 @@
+export const FIRESTORE_REQUESTS = '**/google.firestore.v1.Firestore/**';
+
+/** Returns the list row of a rider. Its accessible name is `<name>, Level <n>, <details>`. */
+export function getRiderRow(page, displayName) {
+  return page.getByRole('button', { name: `${displayName}, Level` });
+}
+
+export function openRidersTab(page) {
+  return page.getByRole('tab', { name: 'Riders' }).click();
+}
+
+export function searchRiders(page, text) {
+  return page.getByRole('textbox', { name: 'Search by name' }).fill(text);
+}
+
+export async function openRiderProfile(page, displayName) {
+  await openRidersTab(page);
+  await searchRiders(page, displayName);
+  await getRiderRow(page, displayName).click();
+}
+
+export async function selectMenuItem(page, name) {
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+export async function openSettingsRow(page, name) {
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+export function goBack(page) {
+  return page.getByRole('button', { name: 'Back' }).last().click();
+}
