@@ -1,27 +1,11 @@
-import { formatTypedDuration, MADRID_TIME_ZONE } from '@rafaga/domain';
+import { formatTypedDuration } from '@rafaga/domain';
+import { formatStartTime } from '../common/formatStartTime.js';
 import { html } from '../common/html.js';
 import { renderPage } from './renderPage.js';
 import { renderRouteSketch } from './renderRouteSketch.js';
 import { RIDE_PAGE_TEXT } from './ridePageText.js';
 
 const APP_URL = 'rafaga://';
-
-function formatStartTime({ startsAt, timeZone }, text) {
-  const date = new Date(startsAt);
-  const day = date.toLocaleDateString(text.locale, {
-    timeZone,
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-  });
-  const time = date.toLocaleTimeString(text.locale, {
-    timeZone,
-    hour: '2-digit',
-    minute: '2-digit',
-  });
-  const zoneLabel = timeZone === MADRID_TIME_ZONE ? '' : ` (${text.canaryTime})`;
-  return `${day} · ${time}${zoneLabel}`;
-}
 
 function renderPreviewTags(ride, { description, webBaseUrl }) {
   return html`
@@ -41,8 +25,8 @@ function renderPreviewTags(ride, { description, webBaseUrl }) {
 export function renderRidePage(ride, { language, webBaseUrl }) {
   const text = RIDE_PAGE_TEXT[language];
   const notice = text.statusNotices[ride.status];
-  const startTime = formatStartTime(ride, text);
-  const distance = `${ride.km.toLocaleString(text.locale)} km`;
+  const startTime = formatStartTime(ride, language);
+  const distance = `${ride.km.toLocaleString(language)} km`;
   const description = [notice, startTime, ride.startLocality, distance].filter(Boolean).join(' · ');
 
   return renderPage({

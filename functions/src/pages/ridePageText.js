@@ -1,7 +1,5 @@
 export const RIDE_PAGE_TEXT = {
   es: {
-    locale: 'es-ES',
-    canaryTime: 'hora canaria',
     startsFrom: 'Salida desde',
     route: 'de ruta',
     ridingTime: 'en moto',
@@ -18,8 +16,6 @@ export const RIDE_PAGE_TEXT = {
       'Puede que el enlace esté incompleto. Pide que te lo envíen otra vez o busca otra ruta en la app.',
   },
   en: {
-    locale: 'en-GB',
-    canaryTime: 'Canary time',
     startsFrom: 'Starts from',
     route: 'route',
     ridingTime: 'riding',

@@ -1,15 +1,14 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MAX_FONT_SCALE } from '../../constants/typography.js';
 
-const MIN_FIELD_WIDTH = 136;
-
-/** Lays fields side by side, or stacks them when large text would not fit. */
-export function FieldRow({ children }) {
+/** Lays two fields side by side, or stacks them when large text would not fit in `minWidths`. */
+export function FieldRow({ minWidths = [136, 136], children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {Children.map(children, (field) => (
-        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale }}>
+      {Children.map(children, (field, index) => (
+        <View style={{ flex: 1, minWidth: minWidths[index] * Math.min(fontScale, MAX_FONT_SCALE) }}>
           {field}
         </View>
       ))}

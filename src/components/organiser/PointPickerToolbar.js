@@ -38,8 +38,8 @@ export function PointPickerToolbar({ top, onLocalityChosen }) {
         onPress={searchLocality}
         style={[styles.search, styles.floating]}
       >
-        <Icon icon={Search} color="textSecondary" />
-        <Text color="textSecondary" numberOfLines={1} style={styles.searchText}>
+        <Icon icon={Search} />
+        <Text numberOfLines={1} style={styles.searchText}>
           {t('picker.search')}
         </Text>
       </Touchable>
@@ -49,7 +49,7 @@ export function PointPickerToolbar({ top, onLocalityChosen }) {
 
 const createStyles = (colors) => ({
   toolbar: { position: 'absolute', left: GUTTER, right: GUTTER, flexDirection: 'row', gap: 10 },
-  floating: { boxShadow: SHADOWS.floating },
+  floating: { backgroundColor: colors.surfaceRaised, boxShadow: SHADOWS.floating },
   search: {
     flex: 1,
     minHeight: SIZES.touchTarget,
@@ -58,7 +58,6 @@ const createStyles = (colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.surface,
   },
   searchText: { flex: 1 },
 });

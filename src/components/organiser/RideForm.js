@@ -63,11 +63,16 @@ export function RideForm({ title, initialValues, savedRide = null, draft = null 
 
   const actions = (
     <>
-      {errorMessage ? (
-        <Notice icon={TriangleAlert} tone="error" message={errorMessage} />
-      ) : (
-        savedRide && <ChangeNotice savedRide={savedRide} />
+      {draft && !form.formState.isDirty && (
+        <Notice
+          icon={TriangleAlert}
+          tone="warning"
+          title={t('refused.formTitle')}
+          message={getErrorMessage(draft.error, 'organiser')}
+        />
       )}
+      {errorMessage && <Notice icon={TriangleAlert} tone="error" message={errorMessage} />}
+      {savedRide && !errorMessage && <ChangeNotice savedRide={savedRide} />}
       <Button
         label={t(savedRide ? 'form.saveChanges' : 'form.publish')}
         isLoading={isSaving}
@@ -84,14 +89,6 @@ export function RideForm({ title, initialValues, savedRide = null, draft = null 
         scrollRef={scrollRef}
       >
         <View style={styles.section} onLayout={onFirstSectionLayout}>
-          {draft && (
-            <Notice
-              icon={TriangleAlert}
-              tone="warning"
-              title={t('refused.formTitle')}
-              message={getErrorMessage(draft.error, 'organiser')}
-            />
-          )}
           <RideTextField
             name="title"
             label={t('form.title')}

@@ -12,7 +12,7 @@ import { RouteMap } from '../map/RouteMap.js';
 import { RoutePointMenu } from './RoutePointMenu.js';
 import { RoutePointRow } from './RoutePointRow.js';
 
-const MAP_PADDING = { top: 8, right: 8, bottom: 8, left: 8 };
+const MAP_PADDING = { top: 8, right: 16, bottom: 8, left: 16 };
 
 /** The map and the points of a route that has a start. `editor` is a `useRouteEditor` result. */
 export function RouteCard({ editor }) {

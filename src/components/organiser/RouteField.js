@@ -46,18 +46,16 @@ export function RouteField() {
   const [start] = editor.points;
 
   return (
-    <>
-      <Field label={t('route.label')} error={editor.error}>
-        {start ? (
-          <RouteCard editor={editor} />
-        ) : (
-          <StartPrompt isInvalid={Boolean(editor.error)} onPress={editor.addPoint} />
-        )}
-      </Field>
+    <Field label={t('route.label')} error={editor.error}>
       {start && garagePoint && isNearGarage(start, garagePoint) && (
         <Notice icon={ShieldAlert} tone="warning" message={t('route.nearGarage')} />
       )}
-    </>
+      {start ? (
+        <RouteCard editor={editor} />
+      ) : (
+        <StartPrompt isInvalid={Boolean(editor.error)} onPress={editor.addPoint} />
+      )}
+    </Field>
   );
 }
 

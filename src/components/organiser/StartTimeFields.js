@@ -14,6 +14,8 @@ import { Field } from '../common/Field.js';
 import { PickerField } from '../common/PickerField.js';
 import { FieldRow } from './FieldRow.js';
 
+const MIN_FIELD_WIDTHS = [160, 112];
+
 /** The date and time of the start, entered in the time zone of the start point. */
 export function StartTimeFields() {
   const { t } = useTranslation('organiser');
@@ -43,7 +45,7 @@ export function StartTimeFields() {
         error={error}
         hint={isDeviceTime ? null : t('form.localTime', { zone: t(`timeZones.${timeZone}`) })}
       >
-        <FieldRow>
+        <FieldRow minWidths={MIN_FIELD_WIDTHS}>
           <PickerField
             label={t('form.date')}
             icon={Calendar}

@@ -9,6 +9,7 @@ import { PointPickerToolbar } from '../../components/organiser/PointPickerToolba
 import { SHADOWS } from '../../constants/colors.js';
 import { GUTTER, RADIUS, SIZES, SPACING } from '../../constants/layout.js';
 import { useServices } from '../../hooks/common/useServices.js';
+import { useStyles } from '../../hooks/common/useStyles.js';
 import { usePointPicker } from '../../hooks/organiser/usePointPicker.js';
 
 /**
@@ -17,6 +18,7 @@ import { usePointPicker } from '../../hooks/organiser/usePointPicker.js';
  */
 export function PointPickerScreen({ route: { params } }) {
   const { MapView } = useServices();
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const picker = usePointPicker(params);
   const { purpose, point, route = point ? [point] : [] } = params;
@@ -47,12 +49,13 @@ export function PointPickerScreen({ route: { params } }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = (colors) => ({
   mapArea: { flex: 1 },
   positionButton: {
     position: 'absolute',
     right: GUTTER,
     bottom: RADIUS.sheet + SPACING.lg,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.floating,
   },
 });
