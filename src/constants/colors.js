@@ -43,6 +43,8 @@ export const LIGHT_COLORS = {
   error: '#C62F2F',
   errorContainer: '#FEF0EF',
   illustrationBackground: '#EAF2FD',
+  pinSelected: '#0D1B2A',
+  onPinSelected: '#FFFFFF',
 };
 
 export const DARK_COLORS = {
@@ -69,6 +71,8 @@ export const DARK_COLORS = {
   error: '#FF8A80',
   errorContainer: '#3F1D20',
   illustrationBackground: '#B9CCE8',
+  pinSelected: '#FFB020',
+  onPinSelected: '#0D1B2A',
 };
 
 /** White text keeps 4.5:1 contrast over the whole gradient. */

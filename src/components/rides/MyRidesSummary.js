@@ -30,9 +30,11 @@ function NextRide({ ride, onPress }) {
       <Icon icon={CalendarCheck} color="onPrimaryContainer" size={22} />
       <View style={styles.texts}>
         <Text variant="caption" color="onPrimaryContainer">
-          {t('nextRide')}
+          {`${t('nextRide')} · ${dateTime}`}
         </Text>
-        <Text variant="bodyStrong" numberOfLines={1}>{`${dateTime} · ${ride.title}`}</Text>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {ride.title}
+        </Text>
       </View>
       <Icon icon={ChevronRight} color="onPrimaryContainer" size={18} />
     </Touchable>

@@ -8,9 +8,9 @@ import { useSearchOrigin } from '../../hooks/rides/useSearchOrigin.js';
 import { getErrorMessage } from '../../i18n/index.js';
 import { Button } from '../common/Button.js';
 import { Notice } from '../common/Notice.js';
-import { RadioRow } from '../common/RadioRow.js';
 import { Sheet } from '../common/Sheet.js';
 import { ORIGIN_ICONS } from './originIcons.js';
+import { OriginRow } from './OriginRow.js';
 
 /** Chooses where distances are measured from. `children` are further controls, such as the radius. */
 export function OriginSheet({ isOpen, onClose, children }) {
@@ -39,33 +39,30 @@ export function OriginSheet({ isOpen, onClose, children }) {
     choices.chooseLocality();
   }
 
+  const garageBlocker = {
+    message: t('origin.noGarage'),
+    action: { label: t('origin.setGarage'), onPress: editGaragePoint },
+  };
+  const locationBlocker = {
+    message: t('origin.locationDenied'),
+    action: { label: t('actions.openSettings'), onPress: () => system.openSettings() },
+  };
+
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('origin.title')}>
       <View role="radiogroup" aria-label={t('origin.title')}>
-        <RadioRow {...getRowProps('garage')} disabled={!hasGarage} onPress={choices.chooseGarage} />
-        <RadioRow
+        <OriginRow
+          {...getRowProps('garage')}
+          blocker={hasGarage ? null : garageBlocker}
+          onPress={choices.chooseGarage}
+        />
+        <OriginRow
           {...getRowProps('position', isLocating ? t('origin.locating') : undefined)}
-          disabled={isLocationDenied}
+          blocker={isLocationDenied ? locationBlocker : null}
           onPress={choices.choosePosition}
         />
-        <RadioRow {...getRowProps('locality')} onPress={searchLocality} />
+        <OriginRow {...getRowProps('locality')} onPress={searchLocality} />
       </View>
-      {!hasGarage && (
-        <Notice
-          tone="neutral"
-          icon={ORIGIN_ICONS.garage}
-          message={t('origin.noGarage')}
-          action={{ label: t('origin.setGarage'), onPress: editGaragePoint }}
-        />
-      )}
-      {isLocationDenied && (
-        <Notice
-          tone="neutral"
-          icon={ORIGIN_ICONS.position}
-          message={t('origin.locationDenied')}
-          action={{ label: t('actions.openSettings'), onPress: () => system.openSettings() }}
-        />
-      )}
       {positionError && positionError.reason !== 'location-denied' && (
         <Notice tone="error" message={getErrorMessage(positionError)} />
       )}

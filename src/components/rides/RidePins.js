@@ -16,7 +16,7 @@ export function DatePin({ label, isSelected, isCancelled }) {
       <View style={[styles.bubble, surfaceStyle]}>
         <Text
           variant="label"
-          color={isSelected ? 'background' : 'text'}
+          color={isSelected ? 'onPinSelected' : 'ink'}
           allowFontScaling={false}
           numberOfLines={1}
           style={isCancelled && styles.cancelled}
@@ -48,8 +48,8 @@ const createStyles = (colors) => ({
   datePin: { ...DATE_PIN_SIZE, alignItems: 'center', paddingTop: 3 },
   bubble: { ...CENTERED, width: 66, height: 30, boxShadow: SHADOWS.floating },
   tip: { width: 9, height: 9, marginTop: -5, transform: [{ rotate: '45deg' }] },
-  surface: { backgroundColor: colors.surfaceRaised },
-  selectedSurface: { backgroundColor: colors.text },
+  surface: { backgroundColor: colors.white },
+  selectedSurface: { backgroundColor: colors.pinSelected },
   cancelled: { textDecorationLine: 'line-through' },
   halo: { ...CENTERED, ...CLUSTER_PIN_SIZE, backgroundColor: colors.primaryHalo },
   cluster: {

@@ -50,6 +50,7 @@ export function MapSheetLayout({ points, title, headerActions, children }) {
       ) : (
         <>
           <RouteMap
+            key={mapHeight}
             points={points}
             padding={{ top: headerHeight - SPACING.sm, bottom: RADIUS.sheet }}
             style={[styles.pinnedToTop, { height: mapHeight + RADIUS.sheet }]}
