@@ -10,7 +10,7 @@ import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { MotorcycleIllustration } from '../illustrations/MotorcycleIllustration.js';
 
-/** `action` is a control at the end of the details line. It is drawn over the card, not nested in it. */
+/** `action` is a control drawn over the picture's corner, outside the card's own pressable. */
 export function MotorcycleCard({
   motorcycle,
   isPrimary,
@@ -90,6 +90,6 @@ const createStyles = (colors) => ({
     borderRadius: RADIUS.tag,
     backgroundColor: colors.surface,
   },
-  action: { position: 'absolute', right: 14, bottom: 0 },
+  action: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
   texts: { paddingHorizontal: 14, paddingTop: 10, paddingBottom: SPACING.md },
 });

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/layout.js';
 import { Card } from '../common/Card.js';
 import { SkeletonBlock } from '../common/Skeleton.js';
 
 export function MotorcycleCardSkeleton({ pictureHeight, style }) {
   return (
     <Card style={[styles.card, style]}>
-      <SkeletonBlock height={pictureHeight} radius={0} style={styles.picture} />
+      <SkeletonBlock height={pictureHeight} radius={0} />
       <View style={styles.texts}>
         <SkeletonBlock width="65%" height={16} />
         <SkeletonBlock width="40%" height={12} />
@@ -16,7 +15,6 @@ export function MotorcycleCardSkeleton({ pictureHeight, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  picture: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  card: { padding: 0, overflow: 'hidden' },
   texts: { gap: 6, padding: 14 },
 });

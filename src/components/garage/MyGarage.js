@@ -7,9 +7,9 @@ import { getMotorcycleName } from '../../hooks/garage/useMotorcycleText.js';
 import { useMyGarage } from '../../hooks/garage/useMyGarage.js';
 import { ActionBar } from '../common/ActionBar.js';
 import { Button } from '../common/Button.js';
+import { IconButton } from '../common/IconButton.js';
 import { QueryBoundary } from '../common/QueryBoundary.js';
 import { ScreenHeader } from '../common/ScreenHeader.js';
-import { TextButton } from '../common/TextButton.js';
 import { EmptyGarage } from './EmptyGarage.js';
 import { GarageList } from './GarageList.js';
 import { GarageListSkeleton } from './GarageListSkeleton.js';
@@ -24,9 +24,9 @@ export function MyGarage() {
 
   function renderMakePrimary(motorcycle) {
     return (
-      <TextButton
-        label={t('makeMain')}
-        aria-label={t('makeMainLabel', { name: getMotorcycleName(motorcycle) })}
+      <IconButton
+        color="primary"
+        label={t('makeMain', { name: getMotorcycleName(motorcycle) })}
         icon={Star}
         disabled={makePrimary.isPending}
         onPress={() => makePrimary.mutate(motorcycle)}

@@ -3,15 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
+import { useTheme } from '../../hooks/common/useTheme.js';
 import { Field } from '../common/Field.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { MotorcycleIllustration } from '../illustrations/MotorcycleIllustration.js';
 
-/** The selected type is drawn in `color`, and the others in silver. */
+/** The selected type is drawn in `color`, and the others in grey. */
 export function TypePicker({ value, color, onChange }) {
   const { t } = useTranslation('garage');
   const styles = useStyles(createStyles);
+  const { isDark } = useTheme();
+  const unselectedColor = isDark ? 'graphite' : 'silver';
   return (
     <Field label={t('form.type')}>
       <View role="radiogroup" aria-label={t('form.type')} style={styles.grid}>
@@ -27,11 +30,13 @@ export function TypePicker({ value, color, onChange }) {
               onPress={() => onChange(type)}
               style={[styles.tile, isSelected && styles.selected]}
             >
-              <MotorcycleIllustration
-                type={type}
-                color={isSelected ? color : 'silver'}
-                width={62}
-              />
+              <View style={[styles.picture, isDark && styles.darkPicture]}>
+                <MotorcycleIllustration
+                  type={type}
+                  color={isSelected ? color : unselectedColor}
+                  width={62}
+                />
+              </View>
               <Text
                 variant="caption"
                 color={isSelected ? 'onPrimaryContainer' : 'text'}
@@ -55,11 +60,19 @@ const createStyles = (colors) => ({
     flexGrow: 1,
     flexBasis: '21%',
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingBottom: 6,
     borderRadius: RADIUS.input,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
+  },
+  picture: { alignSelf: 'stretch', alignItems: 'center', paddingTop: 6 },
+  // Tyres and engines would vanish on a dark surface.
+  darkPicture: {
+    marginBottom: SPACING.xs,
+    borderTopLeftRadius: RADIUS.input - 1,
+    borderTopRightRadius: RADIUS.input - 1,
+    backgroundColor: colors.illustrationBackground,
   },
   selected: {
     borderColor: colors.primary,

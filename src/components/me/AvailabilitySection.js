@@ -17,6 +17,7 @@ export function AvailabilitySection() {
     label: t('actions.edit'),
     'aria-label': t('availability.edit'),
     onPress: () => navigation.navigate('EditAvailability'),
+    style: styles.edit,
   };
   const skeleton = (
     <Skeleton>
@@ -42,4 +43,7 @@ export function AvailabilitySection() {
   );
 }
 
-const styles = StyleSheet.create({ hint: { marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  edit: { justifyContent: 'flex-end' },
+  hint: { marginTop: SPACING.xs },
+});

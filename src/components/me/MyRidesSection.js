@@ -24,10 +24,7 @@ export function MyRidesSection({ kind, query }) {
 
   return (
     <View>
-      <SectionHeader
-        title={title}
-        action={query.data?.length > PREVIEW_ROW_COUNT && seeAllAction}
-      />
+      <SectionHeader title={title} action={query.data?.length > 0 && seeAllAction} />
       <QueryBoundary isCompact query={query} skeleton={<RowsSkeleton rowCount={1} />}>
         {(rides) => (
           <RowGroup>

@@ -53,7 +53,9 @@ export function MeScreen({ navigation }) {
         <MyRidesSection kind="organised" query={organisedRides} />
         <HistorySection />
         <ProfileSection profile={profile} />
-        <FollowLinks />
+        <View style={styles.follows}>
+          <FollowLinks />
+        </View>
       </ScrollView>
     </Screen>
   );
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xl,
   },
+  follows: { marginTop: SPACING.xs },
   summary: { gap: 14 },
 });
