@@ -19,6 +19,8 @@ export async function openPreview(page, rider, { path = '/', ...fakeOptions } = 
 /** Restarts the app. As on a phone, its bundle and assets load while the context is offline. */
 export async function relaunchApp(page, path = '/') {
   const { origin } = new URL(page.url());
+  // Chromium does not count a fulfilled document as local, so it asks before reaching the emulators.
+  await page.context().grantPermissions(['local-network-access'], { origin });
   await page.route(`${origin}/**`, async (route) => {
     await route.fulfill({ response: await route.fetch() });
   });
