@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { SHADOWS } from '../../../constants/colors.js';
 import { GUTTER, RADIUS, SIZES, SPACING } from '../../../constants/layout.js';
 import { useAndroidBack } from '../../../hooks/common/useAndroidBack.js';
 import { useStyles } from '../../../hooks/common/useStyles.js';
+import { Icon } from '../../common/Icon.js';
 import { IconButton } from '../../common/IconButton.js';
 import { Text } from '../../common/Text.js';
 import { Touchable } from '../../common/Touchable.js';
@@ -65,9 +67,14 @@ export function MapSheetLayout({ points, title, headerActions, children }) {
           >
             <Touchable
               label={t('detail.expandMap')}
+              pressedScale={1}
               onPress={() => setIsMapExpanded(true)}
-              style={{ height: mapHeight }}
-            />
+              style={[styles.mapWindow, { height: mapHeight }]}
+            >
+              <View style={styles.expandHint}>
+                <Icon icon={Maximize2} size={16} />
+              </View>
+            </Touchable>
             <View style={styles.sheet}>{children}</View>
           </ScrollView>
         </>
@@ -98,6 +105,8 @@ const createStyles = (colors) => ({
   container: { flex: 1 },
   pinnedToTop: { position: 'absolute', top: 0, left: 0, right: 0 },
   scrollContent: { flexGrow: 1 },
+  mapWindow: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: GUTTER },
+  expandHint: { padding: SPACING.sm, borderRadius: RADIUS.pill, backgroundColor: colors.surface },
   sheet: {
     flexGrow: 1,
     gap: SPACING.md,

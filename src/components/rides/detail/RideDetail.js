@@ -28,8 +28,8 @@ export function RideDetail({ ride }) {
   const isJoined = participation !== null;
   const canChangeMotorcycle = isJoined && isStored && ride.status === 'scheduled';
 
-  function openRider(profileId) {
-    navigation.navigate('RiderProfile', { profileId, rideId: ride.id });
+  function openRider({ profileId, displayName }) {
+    navigation.navigate('RiderProfile', { profileId, displayName, rideId: ride.id });
   }
 
   return (

@@ -27,7 +27,7 @@ function Leader({ roleLabel, profileId, displayName, onOpenRider }) {
   return (
     <Touchable
       label={`${roleLabel}: ${name}`}
-      onPress={() => onOpenRider(profileId)}
+      onPress={() => onOpenRider({ profileId, displayName })}
       style={styles.leader}
     >
       {content}

@@ -71,7 +71,7 @@ export function RideParticipants({ ride, participantCount, isJoined, onOpenRider
         participation={participation}
         roleLabel={roleKey && t(roleKey)}
         trailing={removeButton}
-        onPress={() => onOpenRider(participation.profileId)}
+        onPress={() => onOpenRider(participation)}
       />
     );
   }
