@@ -5,7 +5,7 @@ import { LOOPBACK_HOST } from '../../dev/emulatorSettings.js';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findExecutable(command, searchPath = process.env.PATH) {
+function findExecutable(command, searchPath = process.env.PATH) {
   return searchPath
     .split(delimiter)
     .map((directory) => join(directory, command))
