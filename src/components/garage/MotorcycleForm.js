@@ -18,12 +18,11 @@ const SPACE_BELOW_FIELD = 76;
 /** `motorcycles` is my garage, the primary one first. Without `motorcycleId` the form adds one. */
 export function MotorcycleForm({ motorcycles, motorcycleId }) {
   const { t } = useTranslation('garage');
-  // The garage changes on save or delete while the screen is still sliding out.
-  const [initialMotorcycles] = useState(motorcycles);
-  const motorcycle = initialMotorcycles.find(({ id }) => id === motorcycleId);
-  const canBecomePrimary = initialMotorcycles.length > 0 && initialMotorcycles[0] !== motorcycle;
-  const { form, submitForm, confirmDeletion, isSaving, isDeleting, errorMessage } =
+  // A deleted motorcycle leaves the garage while the screen is still sliding out.
+  const [motorcycle] = useState(() => motorcycles.find(({ id }) => id === motorcycleId));
+  const { id, form, submitForm, confirmDeletion, isSaving, isDeleting, errorMessage } =
     useMotorcycleForm(motorcycle);
+  const canBecomePrimary = motorcycles.length > 0 && motorcycles[0].id !== id;
 
   const header = (
     <ScreenHeader isModal title={motorcycle ? t('form.editTitle') : t('add')}>

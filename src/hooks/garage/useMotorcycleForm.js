@@ -55,6 +55,7 @@ export function useMotorcycleForm(motorcycle) {
   }
 
   return {
+    id,
     form,
     submitForm: form.handleSubmit(saveAndClose),
     confirmDeletion,
