@@ -7,13 +7,21 @@ const INTERRUPTED_EXIT_CODE = 130;
 const children = new Set();
 let isStopping = false;
 
+function interruptProcessGroup(child) {
+  try {
+    process.kill(-child.pid, 'SIGINT');
+  } catch (error) {
+    if (error.code !== 'ESRCH') throw error;
+  }
+}
+
 /** Stops every process from `startProcess`, waits for each to exit, and exits. */
 async function stopAll(exitCode) {
   if (isStopping) return;
   isStopping = true;
   await Promise.all(
     [...children].map((child) => {
-      process.kill(-child.pid, 'SIGINT');
+      interruptProcessGroup(child);
       return once(child, 'exit');
     }),
   );
@@ -30,6 +38,8 @@ export function startProcess(command, args, options) {
   child.once('error', stopWithError);
   child.once('exit', (exitCode) => {
     children.delete(child);
+    // Its own children may still be running.
+    interruptProcessGroup(child);
     stopAll(exitCode ?? 1);
   });
   return child;
