@@ -178,3 +178,18 @@ test('empty history', async ({ page, openApp }) => {
   await page.getByText('No rides yet').scrollIntoViewIfNeeded();
   await captureScreen(page, 'ride-day/history-empty');
 });
+
+test('history while loading and offline', async ({ page, context, openApp }) => {
+  await openApp(await addRider());
+  await expect(page.getByText('No rides nearby')).toBeVisible();
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await page.getByRole('tab', { name: 'Me' }).click();
+  await page
+    .getByRole('heading', { name: 'History' })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'ride-day/history-loading');
+
+  await context.setOffline(true);
+  await expect(page.getByText('Not saved on this phone yet').last()).toBeVisible();
+  await captureScreen(page, 'ride-day/history-offline');
+});

@@ -11,7 +11,7 @@ import { Touchable } from '../common/Touchable.js';
 const BANNER_TONES = { ...TONES, live: { background: 'live', content: 'white' } };
 
 /** `tone` is `live` or a key of `TONES`. `action` holds the props of a button below the text. */
-export function Banner({ icon, tone, title, message, action, onPress, style }) {
+export function Banner({ icon, tone, title, subject, message, action, onPress }) {
   const { colors } = useTheme();
   const { background, content } = BANNER_TONES[tone];
   const summary = (
@@ -21,6 +21,11 @@ export function Banner({ icon, tone, title, message, action, onPress, style }) {
         <Text variant="bodyStrong" color={content}>
           {title}
         </Text>
+        {subject ? (
+          <Text variant="label" color={content}>
+            {subject}
+          </Text>
+        ) : null}
         <Text variant="secondary" color={content}>
           {message}
         </Text>
@@ -29,10 +34,10 @@ export function Banner({ icon, tone, title, message, action, onPress, style }) {
   );
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
       {onPress ? (
         <Touchable
-          label={`${title}, ${message}`}
+          label={[title, subject, message].filter(Boolean).join(', ')}
           pressedScale={0.99}
           onPress={onPress}
           style={styles.summary}

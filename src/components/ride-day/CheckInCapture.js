@@ -54,16 +54,17 @@ export function CheckInCapture({ ride }) {
         onProof={submitProof}
         onCameraError={handleCameraError}
         actions={<Button variant="tonal" {...(isLocationDenied ? settingsAction : locateAction)} />}
-      >
-        {failure && (
-          <Notice
-            tone="warning"
-            icon={MapPinOff}
-            message={getRefusalMessage(failure)}
-            action={isResolvedInSettings(failure) && !isLocationDenied ? settingsAction : null}
-          />
-        )}
-      </ScannerStep>
+        notice={
+          failure && (
+            <Notice
+              tone="warning"
+              icon={MapPinOff}
+              message={getRefusalMessage(failure)}
+              action={isResolvedInSettings(failure) && !isLocationDenied ? settingsAction : null}
+            />
+          )
+        }
+      />
     );
   }
 

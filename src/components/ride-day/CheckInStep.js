@@ -1,5 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { TONES } from '../../constants/colors.js';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../hooks/common/useTheme.js';
 import { ActionBar } from '../common/ActionBar.js';
@@ -7,13 +6,25 @@ import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Halo } from './Halo.js';
 
+const MAX_HALO_SIZE = 184;
+
+const ICON_COLORS = {
+  info: { background: 'primary', content: 'onPrimary' },
+  neutral: { background: 'textSecondary', content: 'background' },
+  success: { background: 'live', content: 'white' },
+  warning: { background: 'accent', content: 'ink' },
+  error: { background: 'error', content: 'background' },
+};
+
 function StepIcon({ icon, tone, isBusy }) {
   const { colors } = useTheme();
-  const { content } = TONES[tone];
+  const { background, content } = ICON_COLORS[tone];
+  const size = Math.min(MAX_HALO_SIZE, useWindowDimensions().height * 0.22);
+  const circleStyle = { width: size / 2, height: size / 2, backgroundColor: colors[background] };
   return (
-    <Halo size={184} color={content} ringOpacity={0.1} isPulsing={isBusy}>
-      <View style={[styles.iconCircle, { backgroundColor: colors[content] }]}>
-        <Icon icon={icon} color="background" size={42} />
+    <Halo size={size} color={background} ringOpacity={0.14} isPulsing={isBusy}>
+      <View style={[styles.iconCircle, circleStyle]}>
+        <Icon icon={icon} color={content} size={size * 0.23} />
       </View>
     </Halo>
   );
@@ -64,8 +75,6 @@ const styles = StyleSheet.create({
   },
   centered: { alignItems: 'center' },
   iconCircle: {
-    width: 92,
-    height: 92,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

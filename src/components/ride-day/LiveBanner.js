@@ -12,7 +12,7 @@ import { Banner } from './Banner.js';
  * Tells a joined rider that the ride has started and whether their check-in counted.
  * With `onPress`, for use outside the ride's own screen, it names the ride and offers Check in.
  */
-export function LiveBanner({ ride, participation, onPress, style }) {
+export function LiveBanner({ ride, participation, onPress }) {
   const { t } = useTranslation('rideDay');
   const navigation = useNavigation();
   const { formatTime } = useFormat();
@@ -24,7 +24,7 @@ export function LiveBanner({ ride, participation, onPress, style }) {
         icon: CloudUpload,
         tone: 'warning',
         title: t('banner.pending'),
-        detail: t('banner.pendingHint'),
+        message: t('banner.pendingHint'),
       };
     }
     if (status === 'refused') {
@@ -32,13 +32,18 @@ export function LiveBanner({ ride, participation, onPress, style }) {
         icon: CircleAlert,
         tone: 'error',
         title: t('banner.refused'),
-        detail: getRefusalMessage(refusal),
+        message: getRefusalMessage(refusal),
       };
     }
     if (ride.status !== 'started' || !participation) return null;
-    const detail = t(status === 'checkedIn' ? 'banner.checkedIn' : 'banner.notCheckedIn');
-    const prefix = formatTime(ride.startedAt, ride.timeZone);
-    return { icon: Radio, tone: 'live', title: t('banner.started'), prefix, detail };
+    const startTime = formatTime(ride.startedAt, ride.timeZone);
+    const checkInText = t(status === 'checkedIn' ? 'banner.checkedIn' : 'banner.notCheckedIn');
+    return {
+      icon: Radio,
+      tone: 'live',
+      title: t('banner.started'),
+      message: `${startTime} · ${checkInText}`,
+    };
   }
 
   function getAction() {
@@ -52,16 +57,6 @@ export function LiveBanner({ ride, participation, onPress, style }) {
 
   const content = getContent();
   if (content === null) return null;
-
-  const { prefix, detail, ...bannerProps } = content;
-  const message = [onPress ? ride.title : prefix, detail].filter(Boolean).join(' · ');
-  return (
-    <Banner
-      {...bannerProps}
-      message={message}
-      action={onPress && getAction()}
-      onPress={onPress}
-      style={style}
-    />
-  );
+  if (!onPress) return <Banner {...content} />;
+  return <Banner {...content} subject={ride.title} action={getAction()} onPress={onPress} />;
 }

@@ -1,8 +1,7 @@
 import { i18n } from '../../i18n/index.js';
 import { showToast } from '../../store/toastStore.js';
 import { applyAward } from '../ride-day/applyAward.js';
-import { getCheckInRefusalKey, retryCheckIn } from '../ride-day/checkInRefusal.js';
-import { getRefusalMessage } from '../ride-day/getRefusalMessage.js';
+import { reportCheckInRefusal } from '../ride-day/checkInRefusal.js';
 
 /** The action is `{ rideId, proof }`; `proof` is the `{ position }` or `{ code }` captured at the tap. */
 export const checkInAction = {
@@ -14,12 +13,6 @@ export const checkInAction = {
   },
 
   onRefused(context, { rideId, proof }, { reason, details }) {
-    const refusal = { reason, details, proof };
-    context.queryClient.setQueryData(getCheckInRefusalKey(rideId), refusal);
-    showToast({
-      message: i18n.t('rideDay:checkIn.refusedToast', { reason: getRefusalMessage(refusal) }),
-      tone: 'error',
-      action: { label: i18n.t('actions.retry'), onPress: () => retryCheckIn(context, rideId) },
-    });
+    reportCheckInRefusal(context, rideId, { reason, details, proof });
   },
 };

@@ -36,6 +36,6 @@ export function useCheckInState(ride, participation) {
     status,
     refusal,
     canRetry: status === 'refused' && !isRideOver,
-    retry: () => retryCheckIn({ queryClient, enqueueAction }, ride.id),
+    retry: () => retryCheckIn({ queryClient, enqueueAction }, ride.id, refusal),
   };
 }

@@ -5,7 +5,7 @@ import { showToast } from '../../store/toastStore.js';
 import { useCurrentPosition } from '../common/useCurrentPosition.js';
 import { useOnlineMutation } from '../common/useOnlineMutation.js';
 import { useServices } from '../common/useServices.js';
-import { storeRide } from '../rides/rideCache.js';
+import { getRideKey, storeRide } from '../rides/rideCache.js';
 import { applyAward } from './applyAward.js';
 import { getRefusalMessage, isResolvedInSettings } from './getRefusalMessage.js';
 
@@ -25,6 +25,9 @@ export function useStartRide(ride) {
   }
 
   async function handleError(error) {
+    // The listener can report a start whose response was lost.
+    if (queryClient.getQueryData(getRideKey(ride.id))?.status === 'started') return;
+
     const message = t(`start.errors.${error.reason}`, {
       defaultValue: getRefusalMessage(error, ride.timeZone),
     });

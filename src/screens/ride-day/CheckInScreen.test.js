@@ -185,6 +185,14 @@ describe('refusal', () => {
     expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
   });
 
+  test('a retry dismisses the error toast', async () => {
+    await renderCheckIn({ location: DENIED, checkIn: refuseOnce('wrong-secret') });
+    await scanCode(CODE);
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry check-in' }));
+    await screen.findByTestId('qr-scanner');
+    expect(screen.queryByText(/^Your check-in didn't count\./)).toBeNull();
+  });
+
   test('a retry after an early arrival resends the position captured at the start', async () => {
     const checkIn = refuseOnce('ride-not-started');
     const { services } = await renderCheckIn({ location: locateAt(0), checkIn });

@@ -11,13 +11,13 @@ import { AwardCard } from '../../components/ride-day/AwardCard.js';
 import { Halo } from '../../components/ride-day/Halo.js';
 import { GUTTER, SPACING } from '../../constants/layout.js';
 
-const MAX_HALO_SIZE = 220;
+const SHORT_SCREEN_HEIGHT = 720;
 
 export function LevelUpScreen({ navigation, route }) {
   const { award } = route.params;
   const { t } = useTranslation('rideDay');
   const insets = useSafeAreaInsets();
-  const haloSize = Math.min(MAX_HALO_SIZE, useWindowDimensions().height * 0.26);
+  const haloSize = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 104 : 220;
   // A queued check-in can be confirmed while any screen is open.
   const isAboveRide = useNavigationState(({ routes }) =>
     routes.some(({ name }, index) => name === 'RideDetail' && routes[index + 1]?.key === route.key),
@@ -57,7 +57,7 @@ export function LevelUpScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl, padding: GUTTER },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: GUTTER },
   hero: { alignItems: 'center', gap: SPACING.xs },
   overline: { marginTop: SPACING.lg },
   button: { marginHorizontal: GUTTER },
