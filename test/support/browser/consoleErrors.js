@@ -4,9 +4,12 @@ const NETWORK_ERROR_PATTERNS = [
   /Could not reach Cloud Firestore backend/,
 ];
 
+/** Chromium logs this for a haptic that precedes the first tap. */
+const VIBRATION_ERROR_PATTERN = /^Blocked call to navigator\.vibrate/;
+
 export function createConsoleErrorLog() {
   const messages = [];
-  const allowedPatterns = [...NETWORK_ERROR_PATTERNS];
+  const allowedPatterns = [...NETWORK_ERROR_PATTERNS, VIBRATION_ERROR_PATTERN];
 
   return {
     watchPage(page) {

@@ -1,4 +1,13 @@
+import { FUNCTIONS_REGION } from '@rafaga/domain';
+import { LOOPBACK_HOST, PROJECT_ID } from '../../../dev/emulatorSettings.js';
+import { ports } from '../../../scripts/common/environment.js';
+
 export const FIRESTORE_REQUESTS = '**/google.firestore.v1.Firestore/**';
+
+/** Returns the emulator's address of what Hosting serves as `/legal/<documentId>`. */
+export function getLegalPageUrl(documentId) {
+  return `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/legalPage/legal/${documentId}`;
+}
 
 /** Returns the list row of a rider. Its accessible name is `<name>, Level <n>, <details>`. */
 export function getRiderRow(page, displayName) {

@@ -30,6 +30,8 @@ export async function captureVariants(page, name) {
   await page.emulateMedia({ colorScheme: 'dark' });
   await captureScreen(page, `${name}.dark`);
   await page.emulateMedia({ colorScheme: 'light' });
+  // A render before the media event is delivered would resubscribe `useColorScheme` and miss it.
+  await page.evaluate(waitForLayout);
 
   await page.evaluate(setDeviceLanguage, 'es-ES');
   await captureScreen(page, `${name}.es`);
@@ -38,4 +40,5 @@ export async function captureVariants(page, name) {
 
   await page.setViewportSize(viewport);
   await page.evaluate(setDeviceLanguage, 'en-GB');
+  await page.evaluate(waitForLayout);
 }
