@@ -24,7 +24,7 @@ export function MeScreen({ navigation }) {
   const { t } = useTranslation('me');
   const profile = useMyProfile();
   const joinedRides = useJoinedRides();
-  const organisedRides = useOrganisedRides();
+  const organisedRides = useOrganisedRides({ isPreview: true });
   const queryClient = useQueryClient();
   const refreshProps = usePullToRefresh(() => queryClient.refetchQueries({ type: 'active' }));
   const scrollRef = useRef(null);

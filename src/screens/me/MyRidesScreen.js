@@ -2,8 +2,14 @@ import { MyRideList } from '../../components/me/MyRideList.js';
 import { useJoinedRides } from '../../hooks/me/useJoinedRides.js';
 import { useOrganisedRides } from '../../hooks/me/useOrganisedRides.js';
 
+function JoinedRideList() {
+  return <MyRideList kind="joined" query={useJoinedRides()} />;
+}
+
+function OrganisedRideList() {
+  return <MyRideList kind="organised" query={useOrganisedRides()} />;
+}
+
 export function MyRidesScreen({ route }) {
-  const { kind } = route.params;
-  const queries = { joined: useJoinedRides(), organised: useOrganisedRides() };
-  return <MyRideList kind={kind} query={queries[kind]} />;
+  return route.params.kind === 'joined' ? <JoinedRideList /> : <OrganisedRideList />;
 }
