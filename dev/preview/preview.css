@@ -55,7 +55,8 @@ body:has(.phone-frame) {
   border: 0;
   border-radius: 22px;
   font:
-    600 14px system-ui,
+    14px PlusJakartaSans_700Bold,
+    system-ui,
     sans-serif;
 }
 

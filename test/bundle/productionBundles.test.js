@@ -26,7 +26,7 @@ describe('production bundles', () => {
     test(`${platform} is at most 8 MB`, (context) => {
       const byteCount = readBundle(platform).bytecode.length;
 
-      context.diagnostic(`${platform} bytecode: ${byteCount} bytes`);
+      context.diagnostic(`bytecode ${platform} ${byteCount} bytes`);
       assert.ok(byteCount <= MAX_BYTECODE_BYTES, `byteCount=${byteCount}`);
     });
 

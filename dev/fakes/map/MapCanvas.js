@@ -50,7 +50,7 @@ export function MapCanvas({
         {...gestureHandlers}
       >
         <BaseLayer camera={camera} viewport={viewport} />
-        <LabelLayer viewport={viewport} markers={markers} getPixel={getPixel} />
+        <LabelLayer viewport={viewport} markers={markers} polyline={polyline} getPixel={getPixel} />
         <ShapeLayer polyline={polyline} circle={circle} getPixel={getPixel} />
       </svg>
       {markers.map((marker) => (
