@@ -80,6 +80,7 @@ export const BRAND_GRADIENT = [FIXED_COLORS.brand, FIXED_COLORS.brandNight];
 
 /** These continue the top and bottom edges of the sign-in landscape. */
 export const SKY_GRADIENT = ['#8FB7EE', '#8FB7EE', FIXED_COLORS.brandNight];
+export const SCENE_FADE_GRADIENT = ['#2158A300', '#2158A3'];
 export const GROUND_GRADIENT = ['#2158A3', FIXED_COLORS.brandNight];
 
 export const MOTORCYCLE_COLOR_VALUES = {

@@ -1,10 +1,8 @@
-import { MADRID_TIME_ZONE } from '@rafaga/domain';
+import { formatStartTime } from '../common/formatStartTime.js';
 import { renderEmail } from '../mail/renderEmail.js';
 
 const TEXTS = {
   es: {
-    locale: 'es-ES',
-    canaryTime: 'hora canaria',
     startTime: 'Salida',
     startPoint: 'Punto de salida',
     link: 'Ver la ruta',
@@ -29,8 +27,6 @@ const TEXTS = {
     },
   },
   en: {
-    locale: 'en-GB',
-    canaryTime: 'Canary time',
     startTime: 'Start',
     startPoint: 'Start point',
     link: 'See the ride',
@@ -58,16 +54,6 @@ const TEXTS = {
 
 export const EMAILED_KINDS = Object.keys(TEXTS.es.kinds);
 
-function formatStartTime({ startsAt, timeZone }, texts) {
-  const format = new Intl.DateTimeFormat(texts.locale, {
-    dateStyle: 'full',
-    timeStyle: 'short',
-    timeZone,
-  });
-  const startTime = format.format(startsAt);
-  return timeZone === MADRID_TIME_ZONE ? startTime : `${startTime} (${texts.canaryTime})`;
-}
-
 export function renderNotificationEmail({ kind, ride, language, webBaseUrl }) {
   const texts = TEXTS[language];
   const { subject, message } = texts.kinds[kind];
@@ -78,7 +64,7 @@ export function renderNotificationEmail({ kind, ride, language, webBaseUrl }) {
     heading,
     paragraphs: [
       message,
-      `${texts.startTime}: ${formatStartTime(ride, texts)}\n${texts.startPoint}: ${ride.startLabel}`,
+      `${texts.startTime}: ${formatStartTime(ride, language)}\n${texts.startPoint}: ${ride.startLabel}`,
     ],
     link: { label: texts.link, url: `${webBaseUrl}/ride/${ride.id}` },
     footer: texts.footer,

@@ -1,10 +1,12 @@
+import { useId } from 'react';
 import { Svg, Defs, LinearGradient, Stop, Ellipse, Path, Rect, Circle } from 'react-native-svg';
 
 export function EmptyGarageIllustration(props) {
+  const idPrefix = useId();
   return (
     <Svg fill="none" strokeLinecap="round" strokeLinejoin="round" viewBox="0 0 240 160" {...props}>
       <Defs>
-        <LinearGradient id="empty-garage__a" x1={0} x2={0} y1={0} y2={1}>
+        <LinearGradient id={`${idPrefix}a`} x1={0} x2={0} y1={0} y2={1}>
           <Stop offset={0} stopColor="#FFE7BD" stopOpacity={0.75} />
           <Stop offset={1} stopColor="#FFF" stopOpacity={0.08} />
         </LinearGradient>
@@ -20,7 +22,7 @@ export function EmptyGarageIllustration(props) {
       <Rect width={116} height={76} x={62} y={62} fill="#2158A3" rx={0} />
       <Path fill="#173F78" d="m62 62 14 12v46l-14 18Zm116 0-14 12v46l14 18Z" />
       <Path fill="#6B9CDF" d="M76 120h88l14 18H62Z" />
-      <Path fill="url(#empty-garage__a)" d="M115 86h10l27 43H88Z" />
+      <Path fill={`url(#${idPrefix}a)`} d="M115 86h10l27 43H88Z" />
       <Ellipse cx={120} cy={129} fill="#FFE7BD" rx={32} ry={5.5} />
       <Path stroke="#0D1B2A" strokeWidth={1.5} d="M120 74v7" />
       <Circle cx={120} cy={87} r={3} fill="#FFF" />

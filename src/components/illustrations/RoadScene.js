@@ -1,10 +1,12 @@
+import { useId } from 'react';
 import { Svg, Defs, LinearGradient, Stop, Rect, Circle, Path, G, Ellipse } from 'react-native-svg';
 
 export function RoadScene(props) {
+  const idPrefix = useId();
   return (
     <Svg fill="none" strokeLinecap="round" strokeLinejoin="round" viewBox="0 0 390 300" {...props}>
       <Defs>
-        <LinearGradient id="scene-road__a" x1={0} x2={0} y1={0} y2={1}>
+        <LinearGradient id={`${idPrefix}a`} x1={0} x2={0} y1={0} y2={1}>
           <Stop offset={0} stopColor="#8FB7EE" />
           <Stop offset={0.36} stopColor="#DCE8F8" />
           <Stop offset={0.62} stopColor="#FFE7BD" />
@@ -12,12 +14,12 @@ export function RoadScene(props) {
         </LinearGradient>
       </Defs>
       <Defs>
-        <LinearGradient id="scene-road__b" x1={0} x2={1} y1={0} y2={0}>
+        <LinearGradient id={`${idPrefix}b`} x1={0} x2={1} y1={0} y2={0}>
           <Stop offset={0} stopColor="#FFB020" stopOpacity={0.9} />
           <Stop offset={1} stopColor="#FFB020" stopOpacity={0} />
         </LinearGradient>
       </Defs>
-      <Rect width={390} height={160} fill="url(#scene-road__a)" rx={0} />
+      <Rect width={390} height={160} fill={`url(#${idPrefix}a)`} rx={0} />
       <Circle cx={268} cy={100} r={62} fill="#FFF" opacity={0.22} />
       <Circle cx={268} cy={100} r={45} fill="#FFB020" opacity={0.2} />
       <Circle cx={268} cy={100} r={29} fill="#FFB020" />
@@ -136,7 +138,7 @@ export function RoadScene(props) {
       <Path fill="#0D1B2A" d="M378 280q-11.4-9.1 0-38 11.4 28.9 0 38" />
       <G transform="rotate(-7 2270.006 -1830.483)scale(.9)">
         <Ellipse fill="#0D1B2A" opacity={0.25} rx={22} ry={2} />
-        <Path fill="url(#scene-road__b)" d="m14-19 38-3v19L14-16Z" />
+        <Path fill={`url(#${idPrefix}b)`} d="m14-19 38-3v19L14-16Z" />
         <Circle cx={-13} cy={-6.5} r={6.8} fill="#0D1B2A" />
         <Circle cx={13} cy={-6.5} r={6.8} fill="#0D1B2A" />
         <Circle cx={-13} cy={-6.5} r={3.4} fill="#64748B" />
@@ -153,7 +155,7 @@ export function RoadScene(props) {
       </G>
       <G transform="rotate(-6 2694.116 -1389.49)scale(1.02)">
         <Ellipse fill="#0D1B2A" opacity={0.25} rx={22} ry={2} />
-        <Path fill="url(#scene-road__b)" d="m14-19 38-3v19L14-16Z" />
+        <Path fill={`url(#${idPrefix}b)`} d="m14-19 38-3v19L14-16Z" />
         <Circle cx={-13} cy={-6.5} r={6.8} fill="#0D1B2A" />
         <Circle cx={13} cy={-6.5} r={6.8} fill="#0D1B2A" />
         <Circle cx={-13} cy={-6.5} r={3.4} fill="#64748B" />
@@ -170,7 +172,7 @@ export function RoadScene(props) {
       </G>
       <G transform="rotate(-7 2374.03 -445.595)scale(1.14)">
         <Ellipse fill="#0D1B2A" opacity={0.25} rx={22} ry={2} />
-        <Path fill="url(#scene-road__b)" d="m14-19 38-3v19L14-16Z" />
+        <Path fill={`url(#${idPrefix}b)`} d="m14-19 38-3v19L14-16Z" />
         <Circle cx={-13} cy={-6.5} r={6.8} fill="#0D1B2A" />
         <Circle cx={13} cy={-6.5} r={6.8} fill="#0D1B2A" />
         <Circle cx={-13} cy={-6.5} r={3.4} fill="#64748B" />

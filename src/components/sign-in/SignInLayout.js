@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GROUND_GRADIENT, SKY_GRADIENT } from '../../constants/colors.js';
+import { GROUND_GRADIENT, SCENE_FADE_GRADIENT, SKY_GRADIENT } from '../../constants/colors.js';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { BrandBackdrop } from '../common/BrandBackdrop.js';
@@ -28,6 +28,7 @@ export function SignInLayout({ heading, topAction, children }) {
         contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
       >
         <RoadScene width={width} height={width / SCENE_ASPECT_RATIO} aria-hidden />
+        <LinearGradient colors={SCENE_FADE_GRADIENT} style={styles.sceneFade} />
         <LinearGradient
           colors={GROUND_GRADIENT}
           style={[styles.ground, { paddingBottom: insets.bottom + SPACING.lg }]}
@@ -43,6 +44,7 @@ export function SignInLayout({ heading, topAction, children }) {
 
 const createStyles = (colors) => ({
   content: { flexGrow: 1 },
+  sceneFade: { height: SPACING.xl, marginTop: -SPACING.xl },
   // The overlap hides a seam when the scene's height is fractional.
   ground: {
     flexGrow: 1,

@@ -5,6 +5,6 @@ import { getFormat } from '../common/useFormat.js';
 export function getNotificationText({ kind, rideTitle, rideStartsAt, timeZone }) {
   return {
     title: i18n.t(`notifications:kinds.${kind}`),
-    body: `${rideTitle} · ${getFormat().formatDateTime(rideStartsAt, timeZone)}`,
+    body: `${rideTitle}\n${getFormat().formatDateTime(rideStartsAt, timeZone)}`,
   };
 }
