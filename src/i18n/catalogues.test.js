@@ -35,3 +35,9 @@ test.each(['$t(actions.save)', '{{startLabel}}', '<b>"Ronda" & $&</b>'])(
     );
   },
 );
+
+test("prefers the common text to another feature's", () => {
+  expect(getErrorMessage({ reason: 'network' }, 'organiser')).toBe(
+    EN_CATALOGUE.common.errors.network,
+  );
+});

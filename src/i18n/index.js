@@ -19,10 +19,10 @@ i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** Returns the user text of `error.reason`, looked up in `namespace` first and then in all others. */
+/** Returns the user text of `error.reason`, looked up in `namespace`, common, then all others. */
 export function getErrorMessage(error, namespace = 'common') {
   return i18n.t([`errors.${error.reason}`, 'errors.server-error'], {
-    ns: [namespace, ...NAMESPACES],
+    ns: [namespace, 'common', ...NAMESPACES],
     replace: error.details,
   });
 }

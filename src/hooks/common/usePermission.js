@@ -19,6 +19,8 @@ export function usePermission(serviceName) {
 
   async function requestPermission() {
     const newStatus = await service.requestPermission();
+    // A read that began before the answer would overwrite it.
+    await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, newStatus);
     return newStatus;
   }
