@@ -1,5 +1,6 @@
 import { findNearestLocality } from '@rafaga/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useMemo } from 'react';
@@ -7,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout.js';
 import { useGaragePoint } from '../../hooks/common/useGaragePoint.js';
+import { MY_PROFILE_KEY } from '../../hooks/common/useMyProfile.js';
 import { useOnlineMutation } from '../../hooks/common/useOnlineMutation.js';
 import { useServices } from '../../hooks/common/useServices.js';
 import { ListRow } from '../common/ListRow.js';
@@ -28,9 +30,13 @@ export function ProfileSection({ profile }) {
   const { t } = useTranslation('me');
   const { api } = useServices();
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const garagePointSummary = useGaragePointSummary();
   const saving = useOnlineMutation({
     mutationFn: (discoverable) => api.profile.saveProfile(profile.id, { discoverable }),
+    // The listener can lag behind the response, which would move the switch back for a moment.
+    onSuccess: (_, discoverable) =>
+      queryClient.setQueryData(MY_PROFILE_KEY, (current) => ({ ...current, discoverable })),
   });
   const isDiscoverable = saving.isPending ? saving.variables : profile.discoverable;
   const openEditor = () => navigation.navigate('EditProfile');

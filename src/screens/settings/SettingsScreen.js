@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/common/Card.js';
@@ -58,6 +59,11 @@ export function SettingsScreen({ navigation }) {
       </Section>
       <Section title={t('settings.account')}>
         <RowGroup>
+          <ListRow
+            icon={UserRoundPen}
+            title={t('profile.edit')}
+            onPress={() => navigation.navigate('EditProfile')}
+          />
           <SignOutRow />
           <ListRow
             icon={Trash2}
