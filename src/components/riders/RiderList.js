@@ -70,7 +70,8 @@ export function RiderList({
 
 const createStyles = (colors) => ({
   heading: { marginTop: SPACING.sm },
-  row: { backgroundColor: colors.surface },
+  // A row extends one point under the next, so fractional offsets leave no gap in the card.
+  row: { marginBottom: -1, paddingBottom: 1, backgroundColor: colors.surface },
   firstRow: {
     paddingTop: SPACING.xs,
     borderTopLeftRadius: RADIUS.card,

@@ -1,7 +1,7 @@
 import { roundRiderDistance } from '@rafaga/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { useTheme } from '../../hooks/common/useTheme.js';
@@ -10,6 +10,8 @@ import { LevelBadge } from '../common/LevelBadge.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
 import { MotorcycleIllustration } from '../illustrations/MotorcycleIllustration.js';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 function describeRelation(t, { sharedRideCount = 0, distanceKm = null, homeLocality }) {
   if (sharedRideCount > 0) return t('row.sharedRides', { count: sharedRideCount });
@@ -28,6 +30,7 @@ function describeMotorcycle(t, primaryMotorcycle, searchedType) {
 export const RiderRow = memo(function RiderRow({ rider, searchedType, onPress }) {
   const { t } = useTranslation('riders');
   const { isDark } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const styles = useStyles(createStyles);
   const { displayName, level = 1, primaryMotorcycle } = rider;
   const details = [
@@ -47,7 +50,7 @@ export const RiderRow = memo(function RiderRow({ rider, searchedType, onPress })
       <Avatar name={displayName} />
       <View style={styles.texts}>
         <View style={styles.nameLine}>
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
             {displayName}
           </Text>
           <LevelBadge level={level} />
@@ -61,7 +64,7 @@ export const RiderRow = memo(function RiderRow({ rider, searchedType, onPress })
           <MotorcycleIllustration
             type={primaryMotorcycle.type}
             color={primaryMotorcycle.color}
-            width={64}
+            width={isNarrow ? 44 : 64}
           />
         </View>
       )}

@@ -1,6 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/common/Avatar.js';
 import { EmptyState } from '../../components/common/EmptyState.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { QueryBoundary } from '../../components/common/QueryBoundary.js';
@@ -32,7 +31,6 @@ function BlockList({ blocks }) {
         {newestFirst.map((block) => (
           <ListRow
             key={block.id}
-            leading={<Avatar name={block.blockedName} size={40} />}
             title={block.blockedName}
             trailing={<UnblockButton isCompact block={block} />}
           />

@@ -7,7 +7,7 @@ export function getEnglishTerms({ operatorName, operatorEmail }) {
       {
         heading: 'Who offers Ráfaga',
         paragraphs: [
-          `${operatorName} offers Ráfaga. You can write to us at ${operatorEmail}. By creating an account you accept these terms.`,
+          `Ráfaga is a service of ${operatorName}. You can write to us at ${operatorEmail}. By creating an account you accept these terms.`,
         ],
       },
       {
