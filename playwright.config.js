@@ -3,7 +3,7 @@ import { LOOPBACK_HOST } from './dev/emulatorSettings.js';
 import { ports } from './scripts/common/environment.js';
 import { findChromium } from './scripts/common/prerequisites.js';
 
-const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic'];
+const CHROMIUM_ARGUMENTS = ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'];
 
 export default defineConfig({
   outputDir: 'build/test-results',
@@ -26,7 +26,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
-    { name: 'screenshots', testDir: 'test/screenshots', use: { deviceScaleFactor: 2 } },
+    // One scenario adds the seed and captures several screens.
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      timeout: 240_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
   webServer: {
     command: `npm run preview:export && sirv build/preview --single --quiet --host ${LOOPBACK_HOST} --port ${ports.preview}`,

@@ -16,7 +16,10 @@ const DEFAULT_PORTS = {
   functionsDebugger: 9233,
 };
 
-/** Returns every local port. Offsets that are multiples of 10 below 100 never overlap. */
+/**
+ * Returns every local port. Offsets that are multiples of 10 below 100 never overlap, but browsers
+ * refuse the Functions port of offset 60.
+ */
 export function getPorts(portOffset = 0) {
   return Object.fromEntries(
     Object.entries(DEFAULT_PORTS).map(([name, port]) => [name, port + portOffset]),

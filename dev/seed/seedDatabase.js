@@ -21,10 +21,12 @@ async function markOldNotificationsRead({ db, getNow }) {
  */
 export async function seedDatabase(dependencies, { hasRideDay = true } = {}) {
   const buildPlan = (plan) => buildRidePlan(plan, dependencies.getNow());
-  const currentRides = hasRideDay ? [...UPCOMING_RIDES, ...RIDE_DAY_RIDES] : UPCOMING_RIDES;
+  const seedCurrentRides = (plans) =>
+    Promise.all(plans.map((plan) => seedCurrentRide(dependencies, buildPlan(plan))));
 
   await seedRiders(dependencies);
   for (const plan of PAST_RIDES) await seedPastRide(dependencies, buildPlan(plan));
-  for (const plan of currentRides) await seedCurrentRide(dependencies, buildPlan(plan));
+  await seedCurrentRides(UPCOMING_RIDES);
+  if (hasRideDay) await seedCurrentRides(RIDE_DAY_RIDES);
   await markOldNotificationsRead(dependencies);
 }

@@ -1,5 +1,12 @@
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const NARROW_VIEWPORT = { width: 320, height: 568 };
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+
+/** Reserves the status bar and home indicator of an iPhone. */
+export async function emulateSafeArea(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+}
 
 /** Runs in the page: reports a change of the device's language. */
 function setDeviceLanguage(languageTag) {

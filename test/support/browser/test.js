@@ -5,6 +5,12 @@ import { expectAccessible } from './accessibility.js';
 import { createConsoleErrorLog } from './consoleErrors.js';
 import { startMailbox } from './mailbox.js';
 import { openPreview } from './preview.js';
+import { emulateSafeArea } from './screenshots.js';
+
+async function preparePage(page, consoleErrors, testInfo) {
+  consoleErrors.watchPage(page);
+  if (testInfo.project.name === 'screenshots') await emulateSafeArea(page);
+}
 
 async function finishPage(page, testInfo) {
   if (page.isClosed()) return;
@@ -38,7 +44,7 @@ export const test = baseTest.extend({
 
   /** `openApp(rider, options)` opens the app in the test's `page`. */
   openApp: async ({ page, consoleErrors }, use, testInfo) => {
-    consoleErrors.watchPage(page);
+    await preparePage(page, consoleErrors, testInfo);
     await use((rider, options) => openPreview(page, rider, options));
     await finishPage(page, testInfo);
   },
@@ -49,7 +55,7 @@ export const test = baseTest.extend({
     await use(async (rider, options) => {
       const page = await browser.newPage();
       pages.push(page);
-      consoleErrors.watchPage(page);
+      await preparePage(page, consoleErrors, testInfo);
       return openPreview(page, rider, options);
     });
     for (const page of pages) await finishPage(page, testInfo).finally(() => page.close());
