@@ -3,8 +3,8 @@ import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import { requireRide } from './readRecords.js';
 
 const MAX_ATTEMPT_COUNT = 100;
-const BASE_BACKOFF_MS = 20;
-const MAX_BACKOFF_MS = 400;
+const BASE_BACKOFF_MS = 100;
+const MAX_BACKOFF_MS = 1200;
 const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ABORTED];
 
 async function attemptTransaction(db, rideRef, prepareWrites) {
