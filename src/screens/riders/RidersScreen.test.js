@@ -22,8 +22,14 @@ const dani = buildProfile({
 const buildPage = (riders, fields) => ({ riders, nextCursor: null, isTruncated: false, ...fields });
 const getRiderRows = () => screen.queryAllByRole('button', { name: /, Level \d+, / });
 
-function renderRiders({ coRiders = [], riders = [], fetchRiderPage, ridersApi, ...options } = {}) {
-  return renderScreen(RidersScreen, {
+async function renderRiders({
+  coRiders = [],
+  riders = [],
+  fetchRiderPage,
+  ridersApi,
+  ...options
+} = {}) {
+  const result = await renderScreen(RidersScreen, {
     garagePoint: SEVILLA,
     api: {
       riders: { fetchCoRiders: jest.fn().mockResolvedValue(coRiders), ...ridersApi },
@@ -31,10 +37,10 @@ function renderRiders({ coRiders = [], riders = [], fetchRiderPage, ridersApi, .
     },
     ...options,
   });
+  // FlashList sets state one frame after it first lays out rows.
+  await flushUpdates();
+  return result;
 }
-
-// FlashList sets state one frame after its first layout.
-afterEach(flushUpdates);
 
 test('lists co-riders with shared rides, then nearby riders with a rounded distance', async () => {
   await renderRiders({ coRiders: [paco], riders: [dani, paco] });
