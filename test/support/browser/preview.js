@@ -8,9 +8,18 @@ function setPreviewOptions({ customToken, ...options }) {
   window.rafagaPreviewOptions = isFirstLoad ? { customToken, ...options } : options;
 }
 
+/**
+ * Runs in the page. Some Chromium builds fire no `navigator.connection` event when a test goes
+ * offline; without that object, NetInfo uses the `online` and `offline` events, which all fire.
+ */
+function removeConnectionApi() {
+  delete Navigator.prototype.connection;
+}
+
 /** Opens `path` as `rider`, or signed out when `rider` is null. Other options configure the fakes. */
 export async function openPreview(page, rider, { path = '/', ...fakeOptions } = {}) {
   const customToken = rider ? await auth.createCustomToken(rider.id) : undefined;
+  await page.addInitScript(removeConnectionApi);
   await page.addInitScript(setPreviewOptions, { portOffset, customToken, ...fakeOptions });
   await page.goto(path);
   return page;
