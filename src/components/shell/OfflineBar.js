@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { SPACING } from '../../constants/layout.js';
+import { SIZES, SPACING } from '../../constants/layout.js';
 import { useNow } from '../../hooks/common/useNow.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { Icon } from '../common/Icon.js';
@@ -40,12 +40,12 @@ export function OfflineBar() {
 
 const createStyles = (colors) => ({
   bar: {
+    minHeight: SIZES.offlineBar,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: 7,
     backgroundColor: colors.inverseSurface,
   },
   label: { flexShrink: 1 },

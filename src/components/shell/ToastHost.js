@@ -7,7 +7,8 @@ import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '../../constants/colors.js';
-import { GUTTER, MOTION_MS, RADIUS, SPACING } from '../../constants/layout.js';
+import { GUTTER, MOTION_MS, RADIUS, SIZES, SPACING } from '../../constants/layout.js';
+import { useIsOffline } from '../../hooks/common/useIsOffline.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { dismissToast, useToastStore } from '../../store/toastStore.js';
 import { Icon } from '../common/Icon.js';
@@ -64,9 +65,10 @@ function Toast({ toast }) {
 export function ToastHost() {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const top = insets.top + (useIsOffline() ? SIZES.offlineBar : 0) + SPACING.sm;
   const toasts = useToastStore((state) => state.toasts);
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.sm }]}>
+    <View style={[styles.host, { top }]}>
       {toasts.map((toast) => (
         <Toast key={toast.id} toast={toast} />
       ))}
