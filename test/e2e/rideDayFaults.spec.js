@@ -39,8 +39,10 @@ async function loseResponses(page, functionName) {
   return () => page.unroute(url);
 }
 
+/** Kills the app by loading an empty page, runs `whileClosed`, and launches the app again. */
 async function restartApp(page, whileClosed) {
-  await page.goto('about:blank');
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
   await whileClosed();
   await page.goto('/');
 }

@@ -65,6 +65,7 @@ test('starting and the QR code', async ({ page, context, openApp }) => {
   await captureVariants(page, 'ride-day/code');
 
   await context.setOffline(true);
+  await expect(page.getByText(/may be out of date/)).toBeVisible();
   await page.getByText('Checked in · 2').scrollIntoViewIfNeeded();
   await captureScreen(page, 'ride-day/code-offline');
 });

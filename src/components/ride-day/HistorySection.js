@@ -37,6 +37,7 @@ export function HistorySection() {
                 icon={Route}
                 title={t('history.empty.title')}
                 subtitle={t('history.empty.message')}
+                onPress={() => navigation.navigate('Rides')}
               />
             )}
           </RowGroup>

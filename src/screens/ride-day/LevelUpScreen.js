@@ -57,8 +57,8 @@ export function LevelUpScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, padding: GUTTER },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.lg, paddingHorizontal: GUTTER },
   hero: { alignItems: 'center', gap: SPACING.xs },
   overline: { marginTop: SPACING.lg },
-  button: { marginHorizontal: GUTTER },
+  button: { marginHorizontal: GUTTER, marginTop: SPACING.md },
 });

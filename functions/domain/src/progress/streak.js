@@ -1,13 +1,13 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subWeeks } from 'date-fns/subWeeks';
 import { MADRID_TIME_ZONE } from '../common/time.js';
+import { formatZonedTime } from '../geo/timeZone.js';
 
 /** Returns an ISO week such as `2027-W01`. These strings sort chronologically. */
 function getMadridWeek(now, { weeksAgo }) {
   // Subtracting from the calendar date avoids the 167-hour and 169-hour weeks of a clock change.
-  const today = parseISO(formatInTimeZone(now, MADRID_TIME_ZONE, 'yyyy-MM-dd'));
+  const today = parseISO(formatZonedTime(now, MADRID_TIME_ZONE, 'yyyy-MM-dd'));
   return format(subWeeks(today, weeksAgo), "RRRR-'W'II");
 }
 

@@ -12,7 +12,7 @@ const REASON_BY_STATUS = {
 };
 
 /** Returns the period in which `ride` can be started. Both ends are inclusive. */
-export function getStartWindow(ride) {
+function getStartWindow(ride) {
   return {
     opensAt: ride.startsAt - START_OPENS_BEFORE_MS,
     closesAt: ride.startsAt + START_CLOSES_AFTER_MS,
