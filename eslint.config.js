@@ -40,6 +40,8 @@ const RESTRICTED_MODULES = [
     message: 'Use requestConfirmation or showToast.',
   },
   { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
+  { name: 'date-fns', message: 'Import date-fns/<function>.' },
+  { name: 'date-fns-tz', message: 'Import date-fns-tz/<function>, or use formatZonedTime.' },
   { name: 'date-fns/locale', message: 'Import date-fns/locale/<code>.' },
 ];
 

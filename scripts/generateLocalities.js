@@ -26,13 +26,13 @@ function buildProvinceEntry(province) {
   return [province.id, entry];
 }
 
-// One string per column parses faster than an array of objects, and Hermes stores the ASCII
-// columns at one byte per character.
+// One string per column parses faster than an array of objects. Hermes stores a string at one
+// byte per character only when all of it is ASCII, so accented letters are percent-encoded.
 function buildColumns(localities) {
   const joinColumn = (getValue) => localities.map(getValue).join(';');
   return {
     id: joinColumn(({ id }) => id),
-    name: joinColumn(({ name }) => name),
+    name: joinColumn(({ name }) => name.replace(/\P{ASCII}/gu, encodeURIComponent)),
     provinceCode: joinColumn(({ provinceCode }) => provinceCode),
     lat: joinColumn(({ lat }) => lat.toFixed(COORDINATE_DECIMALS)),
     lng: joinColumn(({ lng }) => lng.toFixed(COORDINATE_DECIMALS)),

@@ -1,5 +1,4 @@
-import { formatTypedDuration, MADRID_TIME_ZONE } from '@rafaga/domain';
-import { formatInTimeZone } from 'date-fns-tz';
+import { formatZonedTime, formatTypedDuration, MADRID_TIME_ZONE } from '@rafaga/domain';
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
@@ -17,7 +16,7 @@ export function createFormatter(language, t) {
   const numberFormat = new Intl.NumberFormat(tag);
 
   function formatPattern(time, pattern, timeZone = MADRID_TIME_ZONE) {
-    return capitalize(formatInTimeZone(time, timeZone, pattern, { locale: dateLocale }));
+    return capitalize(formatZonedTime(time, timeZone, pattern, { locale: dateLocale }));
   }
 
   const formatNumber = (value) => numberFormat.format(value);

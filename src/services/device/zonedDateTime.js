@@ -1,10 +1,11 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { formatZonedTime } from '@rafaga/domain';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** Returns the part of `timestamp` that a picker in `mode` edits, as ISO 8601 text. */
 export function formatZonedPart(timestamp, { mode, timeZone }) {
-  return formatInTimeZone(timestamp, timeZone, PATTERN_BY_MODE[mode]);
+  return formatZonedTime(timestamp, timeZone, PATTERN_BY_MODE[mode]);
 }
 
 /** Returns `value` with its date or its time of day in `timeZone` replaced by the ISO 8601 `part`. */

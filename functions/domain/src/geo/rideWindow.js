@@ -1,5 +1,6 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { DAY_MS, MADRID_TIME_ZONE } from '../common/time.js';
+import { formatZonedTime } from './timeZone.js';
 
 export const RIDE_WINDOW_IDS = ['thisWeek', 'thisWeekend', 'nextTwoWeeks', 'all'];
 
@@ -10,13 +11,13 @@ const ISO_SUNDAY = 7;
 /** Returns the instant of the Madrid wall-clock `time` on the day `dayOffset` days from today. */
 function getMadridInstant(now, dayOffset, time) {
   // Days are added to a UTC date, which has no clock changes.
-  const todayUtc = Date.parse(formatInTimeZone(now, MADRID_TIME_ZONE, 'yyyy-MM-dd'));
+  const todayUtc = Date.parse(formatZonedTime(now, MADRID_TIME_ZONE, 'yyyy-MM-dd'));
   const [day] = new Date(todayUtc + dayOffset * DAY_MS).toISOString().split('T');
   return fromZonedTime(`${day}T${time}`, MADRID_TIME_ZONE);
 }
 
 function getWeekendWindow(now) {
-  const isoWeekday = Number(formatInTimeZone(now, MADRID_TIME_ZONE, 'i'));
+  const isoWeekday = Number(formatZonedTime(now, MADRID_TIME_ZONE, 'i'));
   return {
     start: getMadridInstant(now, ISO_FRIDAY - isoWeekday, '15:00'),
     end: getMadridInstant(now, ISO_SUNDAY - isoWeekday, '23:59'),

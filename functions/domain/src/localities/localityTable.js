@@ -11,7 +11,7 @@ function createColumnGetter(text, parseValue = String) {
 
 // Every column has one value per locality, in descending order of population.
 const getIds = createColumnGetter(COLUMNS.id);
-const getNames = createColumnGetter(COLUMNS.name);
+const getEncodedNames = createColumnGetter(COLUMNS.name);
 export const getProvinceCodes = createColumnGetter(COLUMNS.provinceCode);
 export const getLatitudes = createColumnGetter(COLUMNS.lat, Number);
 export const getLongitudes = createColumnGetter(COLUMNS.lng, Number);
@@ -23,7 +23,7 @@ export function getLocalityAt(index) {
   const province = PROVINCES[getProvinceCodes()[index]];
   return {
     id: getIds()[index],
-    name: getNames()[index],
+    name: decodeURIComponent(getEncodedNames()[index]),
     province: province.name,
     region: province.region,
     lat: getLatitudes()[index],

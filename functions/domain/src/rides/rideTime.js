@@ -1,11 +1,12 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { DAY_MS } from '../common/index.js';
+import { formatZonedTime } from '../geo/timeZone.js';
 
 const DEFAULT_START = { isoWeekday: 7, clockTime: '09:00' };
 
 /** Returns the wall-clock `{ date, clockTime }` of `time`, as `2027-01-17` and `09:00`. */
 export function toWallClock(time, timeZone) {
-  const [date, clockTime] = formatInTimeZone(time, timeZone, 'yyyy-MM-dd HH:mm').split(' ');
+  const [date, clockTime] = formatZonedTime(time, timeZone, 'yyyy-MM-dd HH:mm').split(' ');
   return { date, clockTime };
 }
 
@@ -28,7 +29,7 @@ export function getRepeatStartTime({ startsAt, timeZone }, now) {
 
 /** Returns the time that a new ride's form proposes: 09:00 on the first Sunday after today. */
 export function getDefaultStartTime(now, timeZone) {
-  const isoWeekday = Number(formatInTimeZone(now, timeZone, 'i'));
+  const isoWeekday = Number(formatZonedTime(now, timeZone, 'i'));
   const dayCount = DEFAULT_START.isoWeekday - isoWeekday || 7;
   const date = addCalendarDays(toWallClock(now, timeZone).date, dayCount);
   return fromWallClock({ date, clockTime: DEFAULT_START.clockTime }, timeZone);
