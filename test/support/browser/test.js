@@ -7,6 +7,8 @@ import { startMailbox } from './mailbox.js';
 import { openPreview } from './preview.js';
 import { emulateSafeArea } from './screenshots.js';
 
+const CLEAR_TIMEOUT_MS = 20_000;
+
 async function preparePage(page, consoleErrors, testInfo) {
   consoleErrors.watchPage(page);
   if (testInfo.project.name === 'screenshots') await emulateSafeArea(page);
@@ -21,7 +23,8 @@ async function finishPage(page, testInfo) {
 export const test = baseTest.extend({
   emptyBackend: [
     async ({}, use) => {
-      await clearProject(PROJECT_ID);
+      // Clearing fails while a trigger of the previous test holds a transaction lock.
+      await expect(() => clearProject(PROJECT_ID)).toPass({ timeout: CLEAR_TIMEOUT_MS });
       await use();
     },
     { auto: true },
