@@ -78,6 +78,22 @@ test('returns to the form, with the reason, when the server refuses', async ({ p
   await expect(page.getByLabel('Title')).toHaveValue(RIDE.title);
 });
 
+test('reopens a ride refused on reconnect from its toast, over another form', async ({
+  page,
+  context,
+}) => {
+  await exhaustDailyQuota();
+  await context.setOffline(true);
+  await publishPendingRide(page);
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Create').click();
+  await context.setOffline(false);
+
+  await getButton(page.getByRole('status'), 'Reopen').click();
+
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue(RIDE.title);
+});
+
 test('publishes a refused ride from Rides after a restart', async ({ page }) => {
   await exhaustDailyQuota();
   await getButton(page, 'Publish ride').click();

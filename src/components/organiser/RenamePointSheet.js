@@ -25,7 +25,6 @@ function LabelForm({ label, onSave }) {
         inputComponent={BottomSheetTextInput}
         value={text}
         error={issue && t(`validation.label.${issue}`, RIDE_BOUNDS.label)}
-        autoFocus
         returnKeyType="done"
         onChangeText={setText}
         onSubmitEditing={submitLabel}

@@ -1,7 +1,7 @@
 import { buildNewRide, buildStops } from '@rafaga/domain';
 import { StackActions } from '@react-navigation/native';
 import { getErrorMessage, i18n } from '../../i18n/index.js';
-import { navigateTo, navigationRef } from '../../store/navigationRef.js';
+import { navigationRef } from '../../store/navigationRef.js';
 import { addRefusedRide } from '../../store/refusedRideStore.js';
 import { showToast } from '../../store/toastStore.js';
 import { getRideValues } from '../../utils/rideFormValues.js';
@@ -48,7 +48,8 @@ export const createAction = {
       navigationRef.dispatch(StackActions.replace('RideForm', { draft }));
       showToast(toast);
     } else {
-      const onPress = () => navigateTo('RideForm', { draft });
+      // `navigate` would reuse a form that is already open for another ride.
+      const onPress = () => navigationRef.dispatch(StackActions.push('RideForm', { draft }));
       showToast({ ...toast, action: { label: i18n.t('organiser:refused.reopen'), onPress } });
     }
   },
