@@ -5,7 +5,7 @@ import { Avatar } from '../common/Avatar.js';
 import { LevelBadge } from '../common/LevelBadge.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
-import { MotorcycleIllustration } from '../illustrations/MotorcycleIllustration.js';
+import { MotorcycleThumbnail } from './MotorcycleThumbnail.js';
 
 /**
  * A participant with the motorcycle that they bring. `roleLabel` precedes the motorcycle's name.
@@ -34,9 +34,7 @@ export function ParticipantRow({ participation, roleLabel, trailing, onPress }) 
           </Text>
         ) : null}
       </View>
-      {motorcycle && !trailing && (
-        <MotorcycleIllustration type={motorcycle.type} color={motorcycle.color} width={68} />
-      )}
+      {motorcycle && !trailing && <MotorcycleThumbnail motorcycle={motorcycle} />}
     </>
   );
 

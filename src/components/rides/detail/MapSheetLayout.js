@@ -16,8 +16,8 @@ import { Text } from '../../common/Text.js';
 import { Touchable } from '../../common/Touchable.js';
 import { RouteMap } from '../../map/RouteMap.js';
 
-/** Share of the window's height that the map takes above the sheet. */
-const MAP_HEIGHT_RATIO = 0.35;
+/** Share of the window's height that the map takes between the header and the sheet. */
+const MAP_HEIGHT_RATIO = 0.23;
 
 /**
  * A route map under a sheet of `children` that scrolls over it. A tap on the map makes it full
@@ -28,8 +28,9 @@ export function MapSheetLayout({ points, title, headerActions, children }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const { height: windowHeight } = useWindowDimensions();
   const headerHeight = insets.top + SIZES.touchTarget + 2 * SPACING.sm;
+  const mapHeight = headerHeight + Math.round(windowHeight * MAP_HEIGHT_RATIO);
   const [isMapExpanded, setIsMapExpanded] = useState(false);
   const [isMapCovered, setIsMapCovered] = useState(false);
   const collapseMap = () => setIsMapExpanded(false);
