@@ -34,6 +34,10 @@ test('Me with full data, and its screens', async ({ page, openApp }) => {
   await captureVariants(page, 'me/organised-rides');
   await pressButton(page, 'Back');
 
+  await openScreen(page, 'See all: Upcoming rides', 'Upcoming rides');
+  await captureScreen(page, 'me/joined-rides');
+  await pressButton(page, 'Back');
+
   await page.setViewportSize(FULL_LENGTH_VIEWPORT);
   await captureScreen(page, 'me/me-full-length');
 });
