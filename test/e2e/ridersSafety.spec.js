@@ -63,14 +63,12 @@ test('blocking hides the blocker and their ride from the blocked rider', async (
 test('a rider unblocked in Settings is listed again', async ({ page, openApp }) => {
   const lucia = await addRider();
   const tomas = await addRider({ displayName: 'Tomás Bravo' });
-  await db
-    .doc(`blocks/${lucia.id}_${tomas.id}`)
-    .set({
-      blockerId: lucia.id,
-      blockedId: tomas.id,
-      blockedName: 'Tomás Bravo',
-      createdAt: new Date(),
-    });
+  await db.doc(`blocks/${lucia.id}_${tomas.id}`).set({
+    blockerId: lucia.id,
+    blockedId: tomas.id,
+    blockedName: 'Tomás Bravo',
+    createdAt: new Date(),
+  });
   await openApp(lucia);
   await openSettingsRow(page, 'Blocked riders');
 

@@ -1,17 +1,13 @@
 import { roundRiderDistance } from '@rafaga/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/layout.js';
-import { useStyles } from '../../hooks/common/useStyles.js';
-import { useTheme } from '../../hooks/common/useTheme.js';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/layout.js';
 import { Avatar } from '../common/Avatar.js';
 import { LevelBadge } from '../common/LevelBadge.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
-import { MotorcycleIllustration } from '../illustrations/MotorcycleIllustration.js';
-
-const NARROW_WINDOW_WIDTH = 360;
+import { MotorcycleThumbnail } from '../rides/MotorcycleThumbnail.js';
 
 function describeRelation(t, { sharedRideCount = 0, distanceKm = null, homeLocality }) {
   if (sharedRideCount > 0) return t('row.sharedRides', { count: sharedRideCount });
@@ -29,9 +25,6 @@ function describeMotorcycle(t, primaryMotorcycle, searchedType) {
 /** `rider` is a profile, with `sharedRideCount` and `distanceKm` where the list knows them. */
 export const RiderRow = memo(function RiderRow({ rider, searchedType, onPress }) {
   const { t } = useTranslation('riders');
-  const { isDark } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
-  const styles = useStyles(createStyles);
   const { displayName, level = 1, primaryMotorcycle } = rider;
   const details = [
     describeRelation(t, rider),
@@ -59,20 +52,12 @@ export const RiderRow = memo(function RiderRow({ rider, searchedType, onPress })
           {details}
         </Text>
       </View>
-      {primaryMotorcycle && (
-        <View style={[styles.motorcycle, isDark && styles.tintedMotorcycle]}>
-          <MotorcycleIllustration
-            type={primaryMotorcycle.type}
-            color={primaryMotorcycle.color}
-            width={isNarrow ? 44 : 64}
-          />
-        </View>
-      )}
+      {primaryMotorcycle && <MotorcycleThumbnail motorcycle={primaryMotorcycle} />}
     </Touchable>
   );
 });
 
-const createStyles = (colors) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 64,
     flexDirection: 'row',
@@ -81,9 +66,7 @@ const createStyles = (colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, marginRight: -6 },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  motorcycle: { padding: 3, marginLeft: -SPACING.xs, borderRadius: RADIUS.tile },
-  tintedMotorcycle: { backgroundColor: colors.illustrationBackground },
 });

@@ -17,7 +17,9 @@ function ReasonField({ control }) {
   const { t } = useTranslation('riders');
   const { field, fieldState } = useController({ control, name: 'reason' });
   return (
-    <Field label={t('report.reasonLabel')} error={fieldState.error && t('report.reasonRequired')}>
+    <Field label={t('report.reasonLabel')}>
+      {/* Above the reasons, because on a small phone their end is off screen. */}
+      {fieldState.error && <Notice tone="error" message={t('report.reasonRequired')} />}
       <View role="radiogroup" aria-label={t('report.reasonLabel')}>
         <RowGroup>
           {REPORT_REASONS.map((reason) => (

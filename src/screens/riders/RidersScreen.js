@@ -14,7 +14,7 @@ import { useRiderFilters } from '../../hooks/riders/useRiderFilters.js';
 import { useRiderSearch } from '../../hooks/riders/useRiderSearch.js';
 import { useSearchOrigin } from '../../hooks/rides/useSearchOrigin.js';
 
-const COLLAPSED_CO_RIDER_COUNT = 5;
+const COLLAPSED_CO_RIDER_COUNT = 3;
 
 function useSections({ known, others, isSearching }, origin) {
   const { t } = useTranslation('riders');
