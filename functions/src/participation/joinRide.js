@@ -2,6 +2,7 @@ import { getJoinRefusal, toRecord } from '@rafaga/domain';
 import { isBlockedPair, requireProfile, requireRide } from '../common/readRecords.js';
 import { createRefusal } from '../common/refusal.js';
 import { runRideTransaction } from '../common/runRideTransaction.js';
+import { syncParticipationCopies } from '../profiles/syncProfileCopies.js';
 import { buildParticipation } from './buildParticipation.js';
 
 /** Reads the ride, the rider's participation and the removal list from one consistent snapshot. */
@@ -39,7 +40,11 @@ function addParticipation(db, participationData) {
  */
 export async function joinRide({ db, getNow }, { profileId }, { rideId }) {
   const { ride, participation, isRemoved } = await readJoinState(db, rideId, profileId);
-  if (participation) return { ride, participation };
+  if (participation) {
+    // The first request may have stopped between its commit and its sync.
+    await syncParticipationCopies(db, { rideId, profileId });
+    return { ride, participation };
+  }
 
   if (isRemoved) {
     throw createRefusal('removed-from-ride', `Profile ${profileId} was removed from ${rideId}`);
@@ -52,6 +57,7 @@ export async function joinRide({ db, getNow }, { profileId }, { rideId }) {
 
   // A concurrent duplicate of this request makes the write fail, so the stored state decides.
   const writeError = await addParticipation(db, participationData).catch((error) => error);
+  await syncParticipationCopies(db, { rideId, profileId });
   const storedState = await readJoinState(db, rideId, profileId);
   if (!storedState.participation && writeError) throw writeError;
   return { ride: storedState.ride, participation: storedState.participation };
