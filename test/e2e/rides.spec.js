@@ -108,7 +108,7 @@ test('measures from a searched locality', async ({ page, openApp }) => {
 
   await openOriginSheet(page);
   await page.getByRole('radio', { name: /^Locality search/ }).click();
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('velez malaga');
+  await page.getByRole('textbox').fill('velez malaga');
   await page.getByRole('button', { name: /^Vélez-Málaga/ }).click();
 
   await expect(getCard(page, ride)).toBeVisible();
