@@ -12,6 +12,6 @@ export {
   db,
   dependencies,
 } from './backend.js';
-export { callFake, readFake, relaunchApp } from './preview.js';
+export { callFake, readFake, relaunchApp, waitUntilStored } from './preview.js';
 export { captureScreen, captureVariants } from './screenshots.js';
 export { test } from './test.js';

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { portOffset } from '../../../scripts/common/environment.js';
 import { auth } from './backend.js';
 
@@ -34,6 +35,12 @@ export async function relaunchApp(page, path = '/') {
     await route.fulfill({ response: await route.fetch() });
   });
   await page.goto(path);
+}
+
+/** Waits until the app has saved `text` on the device, which it does shortly after a change. */
+export async function waitUntilStored(page, text) {
+  const readStorage = () => page.evaluate(() => Object.values(localStorage).join());
+  await expect.poll(readStorage).toContain(text);
 }
 
 /** Calls a method of `window.rafagaFakes`, such as `scanner.emitScan`. */
