@@ -5,7 +5,7 @@ export default {
     '.': {
       entry: [
         'app.config.js',
-        'bench/deviceWork.js',
+        'bench/{deviceWork,run}.js',
         'dev/{phone,preview}/{index.js,app.config.js,metro.config.cjs}',
         'plugins/*.cjs',
         'scripts/writeFunctionsLockfile.js',
