@@ -5,7 +5,7 @@ import { useCallback, useEffect } from 'react';
 const resolvers = new Map();
 let lastRequestId = 0;
 
-function resolveRequest(requestId, value) {
+function settleRequest(requestId, value) {
   resolvers.get(requestId)?.(value);
   resolvers.delete(requestId);
 }
@@ -29,10 +29,10 @@ export function useScreenResponse() {
   const navigation = useNavigation();
   const requestId = useRoute().params?.requestId;
 
-  useEffect(() => () => resolveRequest(requestId, undefined), [requestId]);
+  useEffect(() => () => settleRequest(requestId, undefined), [requestId]);
 
   return (value) => {
-    resolveRequest(requestId, value);
+    settleRequest(requestId, value);
     navigation.goBack();
   };
 }
