@@ -2,7 +2,7 @@ import { getJoinRefusal, toRecord } from '@rafaga/domain';
 import { isBlockedPair, requireProfile, requireRide } from '../common/readRecords.js';
 import { createRefusal } from '../common/refusal.js';
 import { runRideTransaction } from '../common/runRideTransaction.js';
-import { syncParticipationCopies } from '../profiles/syncProfileCopies.js';
+import { syncParticipationCopies } from '../profiles/syncNewCopies.js';
 import { buildParticipation } from './buildParticipation.js';
 
 /** Reads the ride, the rider's participation and the removal list from one consistent snapshot. */
@@ -38,11 +38,12 @@ function addParticipation(db, participationData) {
  * Returns the stored `{ ride, participation }`, also for a repeated request in any ride status.
  * `participation` is null only when a concurrent leave or removal has already deleted it.
  */
-export async function joinRide({ db, getNow }, { profileId }, { rideId }) {
+export async function joinRide(dependencies, { profileId }, { rideId }) {
+  const { db, getNow } = dependencies;
   const { ride, participation, isRemoved } = await readJoinState(db, rideId, profileId);
   if (participation) {
     // The first request may have stopped between its commit and its sync.
-    await syncParticipationCopies(db, { rideId, profileId });
+    await syncParticipationCopies(dependencies, { rideId, profileId });
     return { ride, participation };
   }
 
@@ -57,7 +58,7 @@ export async function joinRide({ db, getNow }, { profileId }, { rideId }) {
 
   // A concurrent duplicate of this request makes the write fail, so the stored state decides.
   const writeError = await addParticipation(db, participationData).catch((error) => error);
-  await syncParticipationCopies(db, { rideId, profileId });
+  await syncParticipationCopies(dependencies, { rideId, profileId });
   const storedState = await readJoinState(db, rideId, profileId);
   if (!storedState.participation && writeError) throw writeError;
   return { ride: storedState.ride, participation: storedState.participation };

@@ -4,7 +4,7 @@ import { readRecord, requireProfile } from '../common/readRecords.js';
 import { createRefusal } from '../common/refusal.js';
 import { addNotifications } from '../notifications/addNotifications.js';
 import { buildParticipation } from '../participation/buildParticipation.js';
-import { syncParticipationCopies } from '../profiles/syncProfileCopies.js';
+import { syncParticipationCopies, syncRoleNames } from '../profiles/syncNewCopies.js';
 import { assertStartTime, requireGuideName } from './rideGuards.js';
 
 const QR_SECRET_BYTE_COUNT = 16;
@@ -70,7 +70,10 @@ export async function createRide(dependencies, caller, input) {
       throw createRefusal('not-organiser', `Ride ${input.rideId} belongs to another organiser`);
     }
   });
-  await syncParticipationCopies(db, { rideId: input.rideId, profileId: organiser.id });
+  await Promise.all([
+    syncParticipationCopies(dependencies, { rideId: input.rideId, profileId: organiser.id }),
+    syncRoleNames(dependencies, input.rideId),
+  ]);
 
   const [ride, participation] = await Promise.all([
     readRecord(rideRef),

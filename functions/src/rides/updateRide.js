@@ -3,6 +3,7 @@ import { readRecord } from '../common/readRecords.js';
 import { createRefusal } from '../common/refusal.js';
 import { runRideTransaction } from '../common/runRideTransaction.js';
 import { addNotifications } from '../notifications/addNotifications.js';
+import { syncRoleNames } from '../profiles/syncNewCopies.js';
 import { readParticipantIds } from './readParticipantIds.js';
 import {
   assertOrganiser,
@@ -74,5 +75,6 @@ export async function updateRide(dependencies, caller, input) {
     await propagateChanges(dependencies, transaction, { ...ride, ...fields });
     return { rideChanges: { ...fields, startsAt: new Date(fields.startsAt) } };
   });
+  await syncRoleNames(dependencies, rideId);
   return { ride: await readRecord(db.doc(`rides/${rideId}`)) };
 }
