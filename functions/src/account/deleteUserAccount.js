@@ -11,6 +11,11 @@ async function deleteProfile(db, profileId) {
   await profileRef.delete();
 }
 
+async function removeTraces(dependencies, profileId) {
+  await withdrawFromRides(dependencies, profileId);
+  await removeReferences(dependencies, profileId);
+}
+
 async function findAuthUser(auth, profileId) {
   const { users } = await auth.getUsers([{ uid: profileId }]);
   return users[0] ?? null;
@@ -24,10 +29,11 @@ export async function deleteUserAccount(dependencies, { profileId }) {
   const { db, auth } = dependencies;
   const user = await findAuthUser(auth, profileId);
 
-  await withdrawFromRides(dependencies, profileId);
-  await removeReferences(dependencies, profileId);
+  await removeTraces(dependencies, profileId);
   if (user?.email) await deleteSignInRecords(db, user.email);
   await deleteProfile(db, profileId);
+  // While the profile existed, a concurrent follow, block, report or join could still name it.
+  await removeTraces(dependencies, profileId);
   if (user) await auth.deleteUser(profileId);
   return {};
 }

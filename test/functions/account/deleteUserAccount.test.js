@@ -23,6 +23,8 @@ async function resetScenario() {
   ({ coRider, rides } = await addAccountScenario(dependencies));
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 const requestDeletion = () => deleteUserAccount(dependencies, createCaller(RIDER.id));
 const readRide = (ride) => readRecord(db.doc(`rides/${ride.id}`));
 const readParticipations = (ride) => readRecords(db.collection(`rides/${ride.id}/participations`));
@@ -118,9 +120,21 @@ describe('after deletion', () => {
   });
 });
 
+test('a follow that is created during the deletion is removed too', async () => {
+  await resetScenario();
+  jest.spyOn(db, 'recursiveDelete').mockImplementationOnce(async (subcollection) => {
+    const follow = { followerId: coRider.id, followeeId: RIDER.id };
+    await db.doc(`follows/${coRider.id}_${RIDER.id}`).set(follow);
+    return db.recursiveDelete(subcollection);
+  });
+
+  await requestDeletion();
+
+  expect(await findRiderTraces()).toEqual([]);
+});
+
 describe('an interrupted deletion', () => {
   beforeEach(resetScenario);
-  afterEach(() => jest.restoreAllMocks());
 
   /** Fails each call after its first commit, so that every step is interrupted; then lets one finish. */
   async function deleteWithInterruptions() {
