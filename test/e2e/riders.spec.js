@@ -13,6 +13,7 @@ import {
   relaunchApp,
   SEVILLA,
   test,
+  waitUntilStored,
 } from '../support/browser/index.js';
 import { fillRideForm, getButton, readRides } from '../support/browser/rideForm.js';
 import {
@@ -154,9 +155,7 @@ test('the rider list is shown after a relaunch offline', async ({ page, context,
   await addRider({ displayName: 'Alba Serrano' });
   await openApp(await addRider());
   await openRidersTab(page);
-  await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toContain('Alba Serrano');
+  await waitUntilStored(page, 'Alba Serrano');
 
   await context.setOffline(true);
   await relaunchApp(page);
@@ -164,6 +163,21 @@ test('the rider list is shown after a relaunch offline', async ({ page, context,
 
   await expect(getRiderRow(page, 'Alba Serrano')).toBeVisible();
   await expect(page.getByText(/^Offline/)).toBeVisible();
+});
+
+test('a name search is answered after a relaunch offline', async ({ page, context, openApp }) => {
+  await addRider({ displayName: 'Iñaki Soto', garagePoint: BILBAO });
+  await openApp(await addRider());
+  await openRidersTab(page);
+  await searchRiders(page, 'soto');
+  await waitUntilStored(page, 'Iñaki Soto');
+
+  await context.setOffline(true);
+  await relaunchApp(page);
+  await openRidersTab(page);
+  await searchRiders(page, 'soto');
+
+  await expect(getRiderRow(page, 'Iñaki Soto')).toBeVisible();
 });
 
 test('a followed rider is listed under Following', async ({ page, openApp }) => {

@@ -7,7 +7,10 @@ import { useBlockedIds } from './useBlockedIds.js';
 import { RIDER_LISTS_KEY, useCoRiders } from './useCoRiders.js';
 import { useHomePoint } from './useHomePoint.js';
 import { useRiderPages } from './useRiderPages.js';
+import { RIDER_SEARCHES_KEY, useSearchEviction } from './useSearchEviction.js';
 import { withCoRiderStatus } from './withCoRiderStatus.js';
+
+const NEARBY_RIDERS_KEY = [...RIDER_LISTS_KEY, 'nearby'];
 
 /** A tab stays mounted, so returning to it would otherwise never refresh its lists. */
 function useRefetchOnFocus() {
@@ -45,12 +48,11 @@ export function useRiderSearch(filters, searchPoint) {
   const radiusKm = isSearching ? filters.radiusKm : GARAGE_NEARBY_RADIUS_KM;
   const criteria = { ...filters, origin, radiusKm };
   const pages = useRiderPages({
-    queryKey: [...RIDER_LISTS_KEY, 'search', criteria],
+    queryKey: [...(isSearching ? RIDER_SEARCHES_KEY : NEARBY_RIDERS_KEY), criteria],
     fetchPage: (cursor) => api.nearby.fetchRiderPage({ ...criteria, cursor }),
     staleTime: 0,
-    // Stored name searches would push ride lists out of the bounded cache.
-    meta: { isTransient: filters.nameWords.length > 0 },
   });
+  useSearchEviction(filters);
 
   const hasAllMatches = isSearching && pages.isComplete && !pages.isTruncated;
   const sections = useMemo(() => {
