@@ -8,7 +8,7 @@ const MAX_HEADING_LENGTH = 24;
 
 /** A rider's avatar, name, home locality and riding style, with `children` at the end. */
 export function ProfileHeader({ profile, children }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('me');
   const isLongName = profile.displayName.length > MAX_HEADING_LENGTH;
   return (
     <View style={styles.header}>
@@ -18,7 +18,7 @@ export function ProfileHeader({ profile, children }) {
           {profile.displayName}
         </Text>
         <Text variant="secondary" color="textSecondary">
-          {`${profile.homeLocality} · ${t(`ridingStyles.${profile.ridingStyle}`)}`}
+          {t(`profile.summary.${profile.ridingStyle}`, { locality: profile.homeLocality })}
         </Text>
       </View>
       {children}
