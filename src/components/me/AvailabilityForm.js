@@ -1,4 +1,4 @@
-import { diffAvailability } from '@rafaga/domain';
+import { applyAvailabilityEdits, diffAvailability } from '@rafaga/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfileId } from '../../hooks/common/useProfileId.js';
@@ -13,7 +13,9 @@ export function AvailabilityForm({ header, savedSlots }) {
   const { t } = useTranslation('me');
   const { api } = useServices();
   const profileId = useProfileId();
-  const [slots, setSlots] = useState(savedSlots);
+  // Only the edits are state, so that a newer `savedSlots` replaces a cached one without undoing them.
+  const [edits, setEdits] = useState({});
+  const slots = applyAvailabilityEdits(savedSlots, edits);
   const changes = diffAvailability(savedSlots, slots);
   const { saveAndClose, isSaving, errorMessage } = useSaveAndClose({
     hasChanges: changes.addedSlots.length + changes.removedSlots.length > 0,
@@ -22,9 +24,7 @@ export function AvailabilityForm({ header, savedSlots }) {
   });
 
   function toggleSlot(key) {
-    setSlots((keys) =>
-      keys.includes(key) ? keys.filter((other) => other !== key) : [...keys, key],
-    );
+    setEdits({ ...edits, [key]: !slots.includes(key) });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   buildMotorcycle,
   buildParticipation,
@@ -6,6 +6,7 @@ import {
   buildRide,
   createSubscription,
   flushUpdates,
+  pressButton,
   renderScreen,
   setOffline,
   SEVILLA,
@@ -18,12 +19,6 @@ import { EditAvailabilityScreen } from './EditAvailabilityScreen.js';
 import { EditProfileScreen } from './EditProfileScreen.js';
 import { MeScreen } from './MeScreen.js';
 import { MyRidesScreen } from './MyRidesScreen.js';
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await flushUpdates();
-  await flushUpdates();
-}
 
 function createJoinedRideApi(ride) {
   return {
@@ -47,6 +42,12 @@ describe('Me', () => {
 
     expect(screen.getByText(`My garage · ${count}`)).toBeOnTheScreen();
     expect(screen.getAllByText('Yamaha MT-07')).toHaveLength(expectedCardCount);
+  });
+
+  test('names the riding style as a pace in Spanish', async () => {
+    await renderScreen(MeScreen, { language: 'es' });
+
+    expect(screen.getByText('Sevilla · Ritmo medio')).toBeOnTheScreen();
   });
 
   test('summarizes each availability row for screen readers', async () => {
@@ -100,7 +101,7 @@ describe('My rides', () => {
       api: { me: { fetchOrganisedRidePage } },
     });
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText(ride.title)).toBeOnTheScreen();
   });
@@ -113,14 +114,29 @@ describe('Edit availability', () => {
       saveAvailability: jest.fn(),
     };
     await renderScreen(EditAvailabilityScreen, { api: { me } });
-    await press('Monday, Evening', 'checkbox');
-    await press('Sunday, Afternoon', 'checkbox');
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Monday, Evening' }));
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Sunday, Afternoon' }));
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(me.saveAvailability).toHaveBeenCalledWith('lucia', {
       addedSlots: [{ weekday: 6, slot: 'afternoon' }],
       removedSlots: [{ weekday: 0, slot: 'evening' }],
+    });
+  });
+
+  test('keeps a slot that arrives from the server after the form has opened', async () => {
+    const me = { subscribeToAvailability: createSubscription([]), saveAvailability: jest.fn() };
+    await renderScreen(EditAvailabilityScreen, { api: { me } });
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Sunday, Afternoon' }));
+    act(() => me.subscribeToAvailability.emit(['5_morning']));
+    await flushUpdates();
+
+    await pressButton('Save');
+
+    expect(me.saveAvailability).toHaveBeenCalledWith('lucia', {
+      addedSlots: [{ weekday: 6, slot: 'afternoon' }],
+      removedSlots: [],
     });
   });
 });
@@ -132,9 +148,9 @@ describe('Edit profile', () => {
       garagePoint: SEVILLA,
       api: { profile: { saveProfile } },
     });
-    await press('Sporty', 'radio');
+    await userEvent.press(screen.getByRole('radio', { name: 'Sporty' }));
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(saveProfile).toHaveBeenCalledWith(
       'lucia',
@@ -165,8 +181,8 @@ describe('Settings', () => {
   test('signs out after confirmation', async () => {
     const { api } = await renderScreen(SettingsScreen);
 
-    await press('Sign out');
-    await press('Sign out');
+    await pressButton('Sign out');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
     expect(api.session.signOut).toHaveBeenCalledTimes(1);
   });
@@ -174,9 +190,9 @@ describe('Settings', () => {
   test('warns that signing out loses unsent actions', async () => {
     await renderScreen(SettingsWithJoinButton);
     await setOffline(true);
-    await press('Join');
+    await pressButton('Join');
 
-    await press('Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText(/^1 action hasn't been sent yet/)).toBeOnTheScreen();
   });

@@ -16,3 +16,10 @@ export function diffAvailability(savedKeys, newKeys) {
     removedSlots: getSlotsOnlyIn(savedKeys, newKeys),
   };
 }
+
+/** Returns `savedKeys` with `edits` applied. `edits` maps an availability key to a boolean. */
+export function applyAvailabilityEdits(savedKeys, edits) {
+  return ALL_SLOTS.map(({ weekday, slot }) => getAvailabilityKey(weekday, slot)).filter(
+    (key) => edits[key] ?? savedKeys.includes(key),
+  );
+}
