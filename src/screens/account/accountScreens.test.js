@@ -1,9 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { renderScreen, setOffline } from '../../../test/support/screen/index.js';
+import { screen } from '@testing-library/react-native';
+import { pressButton, renderScreen, setOffline } from '../../../test/support/screen/index.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 import { LegalScreen } from './LegalScreen.js';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('Delete account', () => {
   function renderDeletion() {

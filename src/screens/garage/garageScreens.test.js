@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import {
   buildMotorcycle,
   buildProfile,
   createSubscription,
   flushUpdates,
+  pressButton,
   renderScreen,
   setOffline,
 } from '../../../test/support/screen/index.js';
@@ -30,12 +31,6 @@ function renderWithGarage(Screen, motorcycles, { params, saveMotorcycle = jest.f
   return renderScreen(Screen, { params, api: { garage, profile: { saveProfile: jest.fn() } } });
 }
 
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await flushUpdates();
-  await flushUpdates();
-}
-
 async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
@@ -59,10 +54,10 @@ const getSavedValues = (api) => api.garage.saveMotorcycle.mock.calls[0][1];
 describe('Motorcycle form', () => {
   test('saves the chosen type and color with the normalized text', async () => {
     const { api } = await renderFilledForm();
-    await press('Trail', 'radio');
-    await press('Red', 'radio');
+    await userEvent.press(screen.getByRole('radio', { name: 'Trail' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'Red' }));
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(getSavedValues(api)).toMatchObject({
       type: 'trail',
@@ -76,7 +71,7 @@ describe('Motorcycle form', () => {
   test('closes without a question after a save', async () => {
     const { getRouteName } = await renderFilledForm();
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(getRouteName()).toBe('Previous');
   });
@@ -88,7 +83,7 @@ describe('Motorcycle form', () => {
     const { api } = await renderFilledForm();
     await toggleSwitch(label);
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(getSavedValues(api)).toMatchObject(expectedValues);
   });
@@ -97,7 +92,7 @@ describe('Motorcycle form', () => {
     await renderWithGarage(MotorcycleFormScreen, []);
     await typeText('Make', 'kaw');
 
-    await press('Kawasaki');
+    await pressButton('Kawasaki');
 
     expect(screen.getByLabelText('Make')).toHaveDisplayValue('Kawasaki');
   });
@@ -109,7 +104,7 @@ describe('Motorcycle form', () => {
     await renderFilledForm();
     await typeText('Displacement', text);
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
@@ -119,7 +114,7 @@ describe('Motorcycle form', () => {
       saveMotorcycle: jest.fn().mockRejectedValue(new ApiError('server-error')),
     });
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Model')).toHaveDisplayValue('Africa Twin');
@@ -129,7 +124,7 @@ describe('Motorcycle form', () => {
     const { api } = await renderFilledForm();
     await setOffline(true);
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
     expect(api.garage.saveMotorcycle).not.toHaveBeenCalled();
@@ -138,8 +133,8 @@ describe('Motorcycle form', () => {
   test('asks before discarding edits', async () => {
     const { getRouteName } = await renderFilledForm();
 
-    await press('Close');
-    await press('Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(getRouteName()).toBe('Tested');
   });
@@ -149,10 +144,10 @@ describe('Motorcycle form', () => {
       params: { motorcycleId: YAMAHA.id },
     });
 
-    await press('Delete');
+    await pressButton('Delete');
     expect(api.garage.deleteMotorcycle).not.toHaveBeenCalled();
 
-    await press('Delete');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
     expect(api.garage.deleteMotorcycle).toHaveBeenCalledWith('lucia', YAMAHA.id);
   });
 });
@@ -161,7 +156,7 @@ describe('Garage', () => {
   test('an empty garage invites me to add a motorcycle', async () => {
     const { onNavigate } = await renderWithGarage(GarageScreen, []);
 
-    await press('Add motorcycle');
+    await pressButton('Add motorcycle');
 
     expect(onNavigate).toHaveBeenCalledWith('MotorcycleForm', undefined);
   });
@@ -177,7 +172,7 @@ describe('Garage', () => {
   test('makes another motorcycle the main one', async () => {
     const { api } = await renderWithGarage(GarageScreen, [YAMAHA, VESPA]);
 
-    await press('Make main: Vespa Elettrica');
+    await pressButton('Make main: Vespa Elettrica');
 
     expect(api.profile.saveProfile).toHaveBeenCalledWith('lucia', { primaryMotorcycleId: 'vespa' });
   });

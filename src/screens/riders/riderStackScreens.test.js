@@ -3,6 +3,7 @@ import {
   buildMotorcycle,
   buildProfile,
   createSubscription,
+  pressButton,
   renderScreen,
   setOffline,
 } from '../../../test/support/screen/index.js';
@@ -23,7 +24,6 @@ const marta = buildProfile({ id: 'marta', displayName: 'Marta Gil' });
 const block = { id: 'lucia_paco', blockerId: 'lucia', blockedId: 'paco', blockedName: 'Paco Ruiz' };
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 
 describe('Rider profile', () => {
   const pacoDetails = {
