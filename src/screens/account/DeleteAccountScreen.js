@@ -5,6 +5,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/common/Button.js';
 import { ListRow } from '../../components/common/ListRow.js';
 import { RowGroup } from '../../components/common/RowGroup.js';
@@ -53,16 +54,20 @@ export function DeleteAccountScreen() {
       }
     >
       <Text color="textSecondary">{t('deletion.introduction')}</Text>
-      <SectionHeader isOverline title={t('deletion.deletedHeading')} />
-      <RowGroup>
-        {Object.entries(DELETED_DATA_ICONS).map(([name, icon]) => (
-          <DataRow key={name} name={name} icon={icon} tone="warning" />
-        ))}
-      </RowGroup>
-      <SectionHeader isOverline title={t('deletion.keptHeading')} />
-      <RowGroup>
-        <DataRow name="pastRides" icon={Route} />
-      </RowGroup>
+      <View>
+        <SectionHeader isOverline title={t('deletion.deletedHeading')} />
+        <RowGroup>
+          {Object.entries(DELETED_DATA_ICONS).map(([name, icon]) => (
+            <DataRow key={name} name={name} icon={icon} tone="warning" />
+          ))}
+        </RowGroup>
+      </View>
+      <View>
+        <SectionHeader isOverline title={t('deletion.keptHeading')} />
+        <RowGroup>
+          <DataRow name="pastRides" icon={Route} />
+        </RowGroup>
+      </View>
       <Text selectable variant="secondary" color="textSecondary">
         {t('deletion.dataCopy', { operatorEmail })}
       </Text>
