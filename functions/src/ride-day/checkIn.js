@@ -20,17 +20,18 @@ async function verifyCode(db, rideId, code) {
 
 /**
  * Checks the caller in by `position` or by `code`, and returns the award.
- * The ride document is neither locked nor written, so a whole group can check in at once.
+ * The ride document is read but not written, so a whole group can check in at once.
  */
-export async function checkIn(dependencies, { profileId }, { rideId, position, code }) {
+export function checkIn(dependencies, { profileId }, { rideId, position, code }) {
   const { db } = dependencies;
-  const ride = requireRide(await db.doc(`rides/${rideId}`).get());
 
   return db.runTransaction(async (transaction) => {
-    const [participationSnapshot, profileSnapshot] = await transaction.getAll(
+    const [rideSnapshot, participationSnapshot, profileSnapshot] = await transaction.getAll(
+      db.doc(`rides/${rideId}`),
       db.doc(`rides/${rideId}/participations/${profileId}`),
       db.doc(`profiles/${profileId}`),
     );
+    const ride = requireRide(rideSnapshot);
     if (!participationSnapshot.exists) {
       throw createRefusal('not-joined', `Profile ${profileId} has not joined ride ${rideId}`);
     }

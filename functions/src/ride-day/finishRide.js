@@ -4,40 +4,42 @@ import {
   toRecord,
   withProfileDefaults,
 } from '@rafaga/domain';
-import { readRecords } from '../common/readRecords.js';
-import { runRideTransaction } from '../common/runRideTransaction.js';
+import { readRecords, requireRide } from '../common/readRecords.js';
 import { addPointsEvent } from './pointsEvents.js';
 import { recordCoRiders } from './recordCoRiders.js';
 
-async function addOrganiserAward({ db, getNow }, batch, ride, participations) {
-  if (ride.organiserId === null) return;
-  const snapshot = await db.doc(`profiles/${ride.organiserId}`).get();
-  if (!snapshot.exists) return;
+async function addOrganiserAward({ db, getNow }, transaction, ride) {
+  const { id: rideId, organiserId } = ride;
+  if (organiserId === null) return;
+  const profileSnapshot = await transaction.get(db.doc(`profiles/${organiserId}`));
+  if (!profileSnapshot.exists) return;
 
-  const amount = getOrganiserPoints(ride, participations);
-  const changes = getOrganiserChanges(withProfileDefaults(toRecord(snapshot)), amount);
-  batch.update(snapshot.ref, changes, { lastUpdateTime: snapshot.updateTime });
-  if (amount > 0) {
-    const at = new Date(getNow());
-    addPointsEvent(db, batch, {
-      rideId: ride.id,
-      profileId: ride.organiserId,
-      kind: 'organised',
-      amount,
-      at,
-    });
-  }
+  // Read in the transaction, so that a concurrent check-in is either counted or refused.
+  const participations = await transaction.get(db.collection(`rides/${rideId}/participations`));
+  const amount = getOrganiserPoints(ride, participations.docs.map(toRecord));
+  const changes = getOrganiserChanges(withProfileDefaults(toRecord(profileSnapshot)), amount);
+  transaction.update(profileSnapshot.ref, changes);
+  if (amount === 0) return;
+
+  const event = { rideId, profileId: organiserId, kind: 'organised', amount };
+  addPointsEvent(db, transaction, { ...event, at: new Date(getNow()) });
 }
 
 /** Finishes a started ride. The status changes last, so the next run resumes an interrupted one. */
 export async function finishRide(dependencies, rideId) {
   const { db, getNow } = dependencies;
-  const participations = await readRecords(db.collection(`rides/${rideId}/participations`));
-  await recordCoRiders(db, rideId, participations);
+  const rideRef = db.doc(`rides/${rideId}`);
+  await recordCoRiders(db, rideId, await readRecords(rideRef.collection('participations')));
 
-  await runRideTransaction(db, rideId, async ({ ride, batch }) => {
-    if (ride.status !== 'started') return {};
-    await addOrganiserAward(dependencies, batch, ride, participations);
-    return { rideChanges: { status: 'finished', finishedAt: new Date(getNow()) } };
+  await db.runTransaction(async (transaction) => {
+    const ride = requireRide(await transaction.get(rideRef));
+    if (ride.status !== 'started') return;
+
+    await addOrganiserAward(dependencies, transaction, ride);
+    transaction.update(rideRef, {
+      status: 'finished',
+      finishedAt: new Date(getNow()),
+      revision: ride.revision + 1,
+    });
   });
 }

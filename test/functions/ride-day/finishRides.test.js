@@ -1,10 +1,12 @@
 import { HOUR_MS } from '@rafaga/domain';
+import { checkIn } from '../../../functions/src/ride-day/checkIn.js';
 import { finishRides } from '../../../functions/src/ride-day/finishRides.js';
 import {
   addParticipation,
   addRide,
   addRider,
   clearEmulators,
+  createCaller,
   createDependencies,
   db,
   NOW,
@@ -12,6 +14,7 @@ import {
 import {
   addGroupRide,
   addStartedRide,
+  POSITION_AT_START,
   readCoRiders,
   readNotificationKinds,
   readPointsEvents,
@@ -41,6 +44,12 @@ describe('finishing', () => {
     const { ride } = await addStartedRide();
     await runJob();
     expect(await readRide(ride)).toMatchObject({ status: 'finished', finishedAt: FINISH_TIME });
+  });
+
+  test('increments the revision, so that the app prefers the finished ride', async () => {
+    const { ride } = await addStartedRide({ revision: 3 });
+    await runJob();
+    expect((await readRide(ride)).revision).toBe(4);
   });
 
   test('leaves a ride started until then', async () => {
@@ -81,6 +90,36 @@ describe('finishing', () => {
     const ride = await addRide(await addRider(), { status: 'started', startedAt: NOW });
     await runJob();
     expect((await readRide(ride)).status).toBe('finished');
+  });
+});
+
+describe('a check-in in flight', () => {
+  function requestCheckIn({ ride, rider }) {
+    const input = { rideId: ride.id, position: POSITION_AT_START };
+    return checkIn(createDependencies({ now: FINISH_TIME }), createCaller(rider.id), input);
+  }
+
+  function runBeforeNextTransaction(runConcurrentRequest) {
+    const runTransaction = db.runTransaction.bind(db);
+    jest.spyOn(db, 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+      await runConcurrentRequest();
+      return runTransaction(updateFunction);
+    });
+  }
+
+  test('earns the organiser 25 points when it commits after the job has begun', async () => {
+    const group = await addStartedRide();
+    runBeforeNextTransaction(() => requestCheckIn(group));
+    await runJob();
+    expect((await readProfile(group.organiser)).points).toBe(25);
+  });
+
+  test('is refused when the ride finishes before it commits', async () => {
+    const group = await addStartedRide();
+    runBeforeNextTransaction(runJob);
+    await expect(requestCheckIn(group)).rejects.toMatchObject({
+      details: { reason: 'ride-finished' },
+    });
   });
 });
 
