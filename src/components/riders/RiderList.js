@@ -1,4 +1,6 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
 import { usePullToRefresh } from '../../hooks/common/usePullToRefresh.js';
@@ -34,6 +36,8 @@ export function RiderList({
 }) {
   const styles = useStyles(createStyles);
   const refreshProps = usePullToRefresh(onRefresh);
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
 
   function renderItem({ item }) {
     if (item.type === 'heading') {
@@ -50,6 +54,7 @@ export function RiderList({
 
   return (
     <FlashList
+      ref={listRef}
       data={sections.flatMap(toListItems)}
       renderItem={renderItem}
       keyExtractor={(item) => `${item.type}-${item.key}`}
