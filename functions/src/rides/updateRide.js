@@ -57,7 +57,7 @@ async function propagateChanges(dependencies, { ride, rideRef, batch }, updatedR
 /** Replaces the editable fields and the stops of a scheduled ride, and returns its new record. */
 export async function updateRide(dependencies, caller, input) {
   const { db, getNow } = dependencies;
-  const { rideId, guideId } = input;
+  const { rideId } = input;
 
   await runRideTransaction(db, rideId, async (transaction) => {
     const { ride } = transaction;
@@ -65,12 +65,13 @@ export async function updateRide(dependencies, caller, input) {
     assertScheduled(ride);
     assertRiderLimit(ride, input.riderLimit);
     if (input.startsAt !== ride.startsAt) assertStartTime(input.startsAt, getNow());
+    const { guideId = ride.guideId } = input;
     const guideName =
       guideId === ride.guideId
         ? ride.guideName
         : await requireGuideName(db, { organiserId: ride.organiserId, guideId });
 
-    const fields = { ...getRideFields(input), guideName };
+    const fields = { ...getRideFields(input), guideId, guideName };
     replaceStops(transaction, buildStops(input));
     await propagateChanges(dependencies, transaction, { ...ride, ...fields });
     return { rideChanges: { ...fields, startsAt: new Date(fields.startsAt) } };

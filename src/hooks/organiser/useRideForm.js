@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { createRideFormSchema } from '@rafaga/domain';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { removeRefusedRide } from '../../store/refusedRideStore.js';
@@ -35,13 +35,22 @@ export function useRideForm({ initialValues, savedRide, draftRideId, onInvalid }
       zodResolver(createRideFormSchema({ now: Date.now(), savedRide }))(...args),
   });
   const allowExit = useDiscardGuard(form.formState.isDirty);
+  const isGuideEdited = Boolean(form.formState.dirtyFields.guideId);
 
-  function saveChanges(fields) {
+  // The guide can step down while the form is open.
+  useEffect(() => {
+    if (!savedRide || isGuideEdited) return;
+    form.resetField('guideId', { defaultValue: savedRide.guideId });
+    form.resetField('guideName', { defaultValue: savedRide.guideName });
+  }, [form, savedRide, isGuideEdited]);
+
+  function saveChanges({ guideId, ...fields }) {
     function closeForm() {
       allowExit();
       navigation.goBack();
     }
-    update.mutate({ rideId, ...fields }, { onSuccess: closeForm });
+    const guideFields = isGuideEdited ? { guideId } : {};
+    update.mutate({ rideId, ...fields, ...guideFields }, { onSuccess: closeForm });
   }
 
   async function publishRide(fields) {

@@ -1,3 +1,4 @@
+import { rideUpdateInputSchema } from '@rafaga/domain';
 import { createRide } from '../../../functions/src/rides/createRide.js';
 import { resignGuideRole } from '../../../functions/src/rides/resignGuideRole.js';
 import { updateRide } from '../../../functions/src/rides/updateRide.js';
@@ -95,6 +96,26 @@ test('an edit keeps a guide who no longer follows the organiser', async () => {
     'ride.guideName',
     'Marta Gil',
   );
+});
+
+describe('an edit without guideId', () => {
+  function editRide(ride) {
+    const { guideId, ...input } = buildRideInput({ rideId: ride.id });
+    return updateRide(dependencies, createCaller(organiser.id), rideUpdateInputSchema.parse(input));
+  }
+
+  test('keeps the guide', async () => {
+    const result = await editRide(await addGuidedRide());
+
+    expect(result.ride).toMatchObject({ guideId: guide.id, guideName: 'Marta Gil' });
+  });
+
+  test('does not name a guide who has stepped down', async () => {
+    const ride = await addGuidedRide();
+    await resignGuideRole(dependencies, createCaller(guide.id), { rideId: ride.id });
+
+    await expect(editRide(ride)).resolves.toHaveProperty('ride.guideId', null);
+  });
 });
 
 describe('resignGuideRole', () => {

@@ -84,10 +84,15 @@ const rideFields = {
 };
 
 /**
- * Input of `createRide` and `updateRide`. The handlers check the start time themselves, because a
- * replayed request must succeed after that time has passed.
+ * Input of `createRide`. The handler checks the start time itself, because a replayed
+ * request must succeed after that time has passed.
  */
 export const rideInputSchema = z.object({ rideId: idSchema, ...rideFields });
+
+/** Input of `updateRide`. Without `guideId` the guide is unchanged, and may have stepped down. */
+export const rideUpdateInputSchema = rideInputSchema.extend({
+  guideId: idSchema.nullable().optional(),
+});
 
 export const removeParticipantInputSchema = z.object({ rideId: idSchema, profileId: idSchema });
 
