@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GUTTER, SPACING } from '../../constants/layout.js';
 import { usePullToRefresh } from '../../hooks/common/usePullToRefresh.js';
+import { QueryFallback } from '../common/QueryFallback.js';
 import { RefusedRideNotices } from '../organiser/RefusedRideNotices.js';
 import { MyRidesSummary } from './MyRidesSummary.js';
 import { RideCard } from './RideCard.js';
@@ -18,6 +19,12 @@ const NO_POSITION_MAINTENANCE = { disabled: true };
 
 const getRideId = (ride) => ride.id;
 const renderRide = ({ item }) => <RideCard ride={item} style={styles.card} />;
+
+/** Renders the page that follows the listed rides: loading, failed or not stored on the device. */
+function NextPageFallback({ search }) {
+  if (!search.hasNextPage || search.rides.length === 0) return null;
+  return <QueryFallback isCompact query={search} skeleton={<RideCardsSkeleton cardCount={1} />} />;
+}
 
 export function RideList({ search, criteria, originBar }) {
   const listRef = useRef(null);
@@ -43,7 +50,7 @@ export function RideList({ search, criteria, originBar }) {
         </View>
       }
       ListEmptyComponent={<RideSearchFallback search={search} criteria={criteria} />}
-      ListFooterComponent={search.isLoadingMore ? <RideCardsSkeleton cardCount={1} /> : null}
+      ListFooterComponent={<NextPageFallback search={search} />}
       onEndReached={search.loadMore}
       maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       contentContainerStyle={styles.content}

@@ -1,11 +1,14 @@
-import { isRideListed } from '@rafaga/domain';
+import { HOUR_MS, isRideListed } from '@rafaga/domain';
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useIsOffline } from '../common/useIsOffline.js';
 import { useNow } from '../common/useNow.js';
 import { useServices } from '../common/useServices.js';
 import { useBlockedIds } from '../riders/useBlockedIds.js';
 import { NEARBY_RIDES_KEY } from './rideCache.js';
+
+/** An older result is still shown while it reloads, but does not prove that no ride exists. */
+const MAX_RESULT_AGE_MS = HOUR_MS;
 
 /** Returns the data of the most recent search that found rides, whatever its criteria. */
 function findLastSearchData(queryClient) {
@@ -35,7 +38,7 @@ export function useNearbyRides(criteria, { isActive, loadsAllPages }) {
   const isOffline = useIsOffline();
   const blockedIds = useBlockedIds();
   const now = useNow();
-  const { data, error, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
+  const { data, dataUpdatedAt, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: [...NEARBY_RIDES_KEY, criteria],
       queryFn: ({ pageParam }) =>
@@ -52,19 +55,24 @@ export function useNearbyRides(criteria, { isActive, loadsAllPages }) {
     return pages && getDistinctRides(pages).filter(isVisible);
   }, [pages, now, blockedIds]);
 
-  const canLoadMore = hasNextPage && !isFetching && !isOffline;
-  const needsNextPage = canLoadMore && !error && (loadsAllPages || rides.length === 0);
+  // The end of the list can be reached during a reload, so the request is kept until it can run.
+  const [pagesAtListEnd, setPagesAtListEnd] = useState(null);
+  // After a failed reload the cursor belongs to an outdated result, which must not be extended.
+  const canLoadMore = hasNextPage && !isFetching && !isOffline && !error;
+  const needsNextPage =
+    canLoadMore && (loadsAllPages || rides.length === 0 || pagesAtListEnd === pages);
   useEffect(() => {
     if (needsNextPage) fetchNextPage();
   }, [needsNextPage, pages, fetchNextPage]);
 
+  const isOutdated = isFetching && now - dataUpdatedAt > MAX_RESULT_AGE_MS;
   return {
     rides,
     error,
     isLastSearch: lastSearchData !== undefined,
-    isComplete: data !== undefined && !hasNextPage,
-    isLoadingMore: isFetchingNextPage,
-    loadMore: () => canLoadMore && fetchNextPage(),
+    isComplete: data !== undefined && !hasNextPage && !isOutdated,
+    hasNextPage,
+    loadMore: () => setPagesAtListEnd(pages),
     refetch: () => criteria && refetch(),
   };
 }
