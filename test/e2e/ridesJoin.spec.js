@@ -5,6 +5,7 @@ import {
   addRider,
   expect,
   expectAccessible,
+  relaunchApp,
   SEVILLA,
   test,
 } from '../support/browser/index.js';
@@ -17,9 +18,19 @@ test('one tap on the card joins the ride', async ({ page, openApp }) => {
   await getCardButton(page, 'Join', ride).click();
 
   await expectParticipantCount(ride, 2);
-  await expect(
-    page.getByRole('button', { name: /^Your next ride, Sierra Norte loop/ }),
-  ).toBeVisible();
+  await expect(getCardButton(page, 'Joined', ride)).toBeVisible();
+});
+
+test('a first join leaves the card where it was', async ({ page, openApp }) => {
+  const ride = await addRide(await addRider());
+  await openApp(await addRider());
+  const card = page.getByTestId(`ride-card-${ride.id}`);
+  const expectedBox = await card.boundingBox();
+
+  await getCardButton(page, 'Join', ride).dblclick();
+
+  await expectParticipantCount(ride, 2);
+  expect(await card.boundingBox()).toEqual(expectedBox);
 });
 
 test('Join changes the card before any response', async ({ page, openApp }) => {
@@ -82,6 +93,7 @@ test("Ride detail shows another rider's join and leave live", async ({
   await expect(participantRow).toBeVisible();
   await expectAccessible(riderPage);
 
+  await relaunchApp(riderPage, `/ride/${ride.id}`);
   await riderPage.getByRole('button', { name: 'Leave', exact: true }).click();
   await expect(participantRow).toBeHidden();
   await expect(riderPage.getByText('9 places left')).toBeVisible();

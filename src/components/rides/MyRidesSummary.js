@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/common/useNow.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { useMyRides } from '../../hooks/rides/useMyRides.js';
 import { useOpenRide } from '../../hooks/rides/useOpenRide.js';
+import { useRecentlyJoinedRideIds } from '../../hooks/rides/useRecentlyJoinedRideIds.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
@@ -46,10 +47,14 @@ export function MyRidesSummary() {
   const myRides = useMyRides();
   const openRide = useOpenRide();
   const now = useNow();
+  const recentlyJoinedIds = useRecentlyJoinedRideIds();
   const rides = myRides.map(({ ride }) => ride);
-  const nextRide = rides.find(
+  const upcomingRides = rides.filter(
     (ride) => !ride.isPending && ride.status === 'scheduled' && isRideListed(ride, now),
   );
+  const [nextRide] = upcomingRides;
+  // A row inserted by a join would move the tapped card, so it waits for the screen's next focus.
+  const showsNextRide = upcomingRides.some(({ id }) => !recentlyJoinedIds.includes(id));
 
   return (
     <>
@@ -63,7 +68,7 @@ export function MyRidesSummary() {
           />
         ),
       )}
-      {nextRide && <NextRide ride={nextRide} onPress={() => openRide(nextRide)} />}
+      {showsNextRide && <NextRide ride={nextRide} onPress={() => openRide(nextRide)} />}
       {rides
         .filter((ride) => ride.isPending)
         .map((ride) => (

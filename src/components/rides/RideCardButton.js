@@ -5,6 +5,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfileId } from '../../hooks/common/useProfileId.js';
+import { useDoubleTapGuard } from '../../hooks/rides/useDoubleTapGuard.js';
 import { useMembershipActions } from '../../hooks/rides/useMembershipActions.js';
 import { Button } from '../common/Button.js';
 
@@ -33,6 +34,7 @@ export function RideCardButton({ ride, membership, onOpen }) {
   const { join } = useMembershipActions(ride, membership.participantCount);
   const state = getButtonState(ride, membership, useProfileId());
   const { labelKey, variant, icon } = BUTTON_STATES[state];
+  const handlePress = useDoubleTapGuard(state === 'open' || state === 'full' ? join : onOpen);
 
   return (
     <Button
@@ -41,7 +43,7 @@ export function RideCardButton({ ride, membership, onOpen }) {
       aria-label={`${t(labelKey)}: ${ride.title}`}
       variant={variant}
       icon={icon}
-      onPress={state === 'open' || state === 'full' ? join : onOpen}
+      onPress={handlePress}
       style={styles.button}
     />
   );

@@ -1,5 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildListedRide, pressButton, renderRides } from '../../../test/support/screen/rides.js';
+import {
+  buildListedRide,
+  pressButton,
+  pressButtonTwice,
+  renderRides,
+} from '../../../test/support/screen/rides.js';
 import {
   buildParticipation,
   buildProfile,
@@ -10,6 +15,7 @@ import {
 } from '../../../test/support/screen/index.js';
 import { RouteThumbnail } from '../../components/rides/RouteThumbnail.js';
 import { ApiError } from '../../services/firebase/apiError.js';
+import { navigationRef } from '../../store/navigationRef.js';
 
 // Each render of a card renders its thumbnail, so the calls of this mock count card renders.
 jest.mock('../../components/rides/RouteThumbnail.js', () => ({
@@ -35,6 +41,36 @@ test('Join changes the card before any response', async () => {
 
   expect(await findCardButton('Joined')).toBeVisible();
   expect(screen.getByText('2/10')).toBeVisible();
+});
+
+test('a double tap on Join does not open the ride', async () => {
+  const { onNavigate } = await renderRides([ride]);
+
+  await pressButtonTwice(/^Join(ed)?:/, 200);
+
+  expect(onNavigate).not.toHaveBeenCalled();
+});
+
+describe('after a first join, my next ride', () => {
+  const NEXT_RIDE = { name: /^Your next ride/ };
+
+  test('is not inserted above the tapped card', async () => {
+    await renderRides([ride]);
+
+    await pressJoin();
+
+    expect(screen.queryByRole('button', NEXT_RIDE)).toBeNull();
+  });
+
+  test('is shown when I return to the list', async () => {
+    await renderRides([ride], { routes: { RideDetail: () => null } });
+    await pressJoin();
+    await pressButton(/^Sierra Norte loop/);
+
+    act(() => navigationRef.goBack());
+
+    expect(await screen.findByRole('button', NEXT_RIDE)).toBeOnTheScreen();
+  });
 });
 
 test('a confirmed join counts me once', async () => {

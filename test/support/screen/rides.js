@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { RidesScreen } from '../../../src/screens/rides/RidesScreen.js';
 import { buildRide, createSubscription, flushUpdates, renderScreen } from './index.js';
 
@@ -9,6 +9,17 @@ export function buildListedRide(fields) {
 export async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
   await flushUpdates();
+}
+
+/** Presses the button that matches `name` twice, `intervalMs` apart on a fake clock. */
+export async function pressButtonTwice(name, intervalMs) {
+  const button = await screen.findByRole('button', { name });
+  jest.useFakeTimers();
+  fireEvent.press(button);
+  await act(() => jest.advanceTimersByTimeAsync(intervalMs));
+  fireEvent.press(screen.getByRole('button', { name }));
+  await act(() => jest.advanceTimersByTimeAsync(intervalMs));
+  jest.useRealTimers();
 }
 
 /** Renders the Rides tab, whose every search finds `rides`, for a rider who has joined none. */

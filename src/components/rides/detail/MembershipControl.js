@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/layout.js';
 import { useMyProfile } from '../../../hooks/common/useMyProfile.js';
+import { useDoubleTapGuard } from '../../../hooks/rides/useDoubleTapGuard.js';
 import { useMembershipActions } from '../../../hooks/rides/useMembershipActions.js';
 import { Button } from '../../common/Button.js';
 import { Text } from '../../common/Text.js';
@@ -25,6 +26,7 @@ export function MembershipControl({ ride, membership }) {
   const { primaryMotorcycle } = useMyProfile();
   const { isJoined, isDelayed, participantCount, storedParticipation } = membership;
   const { join, leave } = useMembershipActions(ride, participantCount);
+  const toggleMembership = useDoubleTapGuard(isJoined ? leave : join);
   const freePlaceCount = getFreePlaceCount({ ...ride, participantCount });
   const summary = getSummary(membership, freePlaceCount);
   const { labelKey, variant } = getButton(isJoined, freePlaceCount);
@@ -46,7 +48,7 @@ export function MembershipControl({ ride, membership }) {
       <Button
         label={t(labelKey)}
         variant={variant}
-        onPress={isJoined ? leave : join}
+        onPress={toggleMembership}
         style={styles.button}
       />
     </View>
