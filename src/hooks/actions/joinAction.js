@@ -1,7 +1,5 @@
-import { i18n } from '../../i18n/index.js';
-import { showToast } from '../../store/toastStore.js';
 import { invalidateRideSearches, storeParticipation, storeRide } from '../rides/rideCache.js';
-import { showRollbackToast } from './showRollbackToast.js';
+import { showDelayedConfirmationToast, showRollbackToast } from './membershipToasts.js';
 
 /** The action is `{ rideId, rideTitle, isQueuedOffline }`. */
 export const joinAction = {
@@ -11,9 +9,7 @@ export const joinAction = {
     storeRide(queryClient, ride);
     if (participation === null) return;
     storeParticipation(queryClient, participation);
-
-    const wasDelayed = action.isQueuedOffline || action.attemptCount > 0;
-    if (wasDelayed) showToast({ message: i18n.t('rides:join.done', { title: ride.title }) });
+    showDelayedConfirmationToast(action);
   },
 
   onRefused({ queryClient }, action, error) {

@@ -1,13 +1,14 @@
 import { removeParticipation, storeRide } from '../rides/rideCache.js';
-import { showRollbackToast } from './showRollbackToast.js';
+import { showDelayedConfirmationToast, showRollbackToast } from './membershipToasts.js';
 
-/** The action is `{ rideId, rideTitle }`. */
+/** The action is `{ rideId, rideTitle, isQueuedOffline }`. */
 export const leaveAction = {
   send: ({ services }, { rideId }) => services.api.rides.leaveRide({ rideId }),
 
-  onConfirmed({ queryClient }, { rideId }, { ride }) {
+  onConfirmed({ queryClient }, action, { ride }) {
     storeRide(queryClient, ride);
-    removeParticipation(queryClient, rideId);
+    removeParticipation(queryClient, action.rideId);
+    showDelayedConfirmationToast(action);
   },
 
   onRefused: (context, action, error) => showRollbackToast(action, error),
