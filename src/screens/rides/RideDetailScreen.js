@@ -29,7 +29,7 @@ function RideNotFound() {
 
 export function RideDetailScreen() {
   const query = useRide(useRoute().params.rideId);
-  if (query.data) return <RideDetail ride={query.data} />;
+  if (query.data) return <RideDetail key={query.data.id} ride={query.data} />;
 
   return (
     <Screen>

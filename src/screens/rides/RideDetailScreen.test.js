@@ -1,56 +1,16 @@
-import { buildStops, DAY_MS } from '@rafaga/domain';
+import { DAY_MS } from '@rafaga/domain';
 import { act, screen } from '@testing-library/react-native';
 import {
-  buildMotorcycle,
-  buildParticipation,
-  buildProfile,
-  buildRide,
   createSubscription,
-  flushUpdates,
   getPointNorthOf,
   renderScreen,
   setOffline,
   SEVILLA,
 } from '../../../test/support/screen/index.js';
-import { pressButton } from '../../../test/support/screen/rides.js';
+import { marcos, me, renderDetail, rocio } from '../../../test/support/screen/rideDetail.js';
+import { pressButton, pressButtonTwice } from '../../../test/support/screen/rides.js';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/rides/useDoubleTapGuard.js';
 import { RideDetailScreen } from './RideDetailScreen.js';
-
-const stops = [{ ...getPointNorthOf(SEVILLA, 24), label: 'Cantillana' }];
-const me = buildProfile({ primaryMotorcycle: buildMotorcycle({ model: 'Africa Twin' }) });
-const marcos = buildProfile({ id: 'marcos', displayName: 'Marcos Vidal' });
-const rocio = buildProfile({
-  id: 'rocio',
-  displayName: 'Rocío Vega',
-  primaryMotorcycle: buildMotorcycle(),
-});
-
-/** Renders a ride that the first of `riders` organises and all of them have joined. */
-async function renderDetail({ riders = [marcos], ...rideFields } = {}) {
-  const [organiser] = riders;
-  const ride = buildRide({
-    stops,
-    organiserId: organiser.id,
-    organiserName: organiser.displayName,
-    participantCount: riders.length,
-    ...rideFields,
-  });
-  const participations = riders.map((rider) => buildParticipation(ride, rider));
-  const myParticipations = participations.filter(({ profileId }) => profileId === me.id);
-  const rides = {
-    subscribeToRide: createSubscription(ride),
-    subscribeToStops: createSubscription(buildStops({ rideId: ride.id, stops })),
-    subscribeToParticipants: createSubscription(participations),
-    subscribeToMyParticipations: createSubscription(myParticipations),
-    subscribeToParticipation: createSubscription(myParticipations[0] ?? null),
-  };
-  const result = await renderScreen(RideDetailScreen, {
-    params: { rideId: ride.id },
-    profile: me,
-    api: { rides },
-  });
-  await flushUpdates();
-  return { ...result, ride };
-}
 
 const getLastScope = (api) => api.rides.subscribeToParticipants.mock.lastCall[0];
 
@@ -60,6 +20,15 @@ describe('content', () => {
 
     expect(await screen.findByText('Cantillana')).toBeVisible();
     expect(screen.getByText('24 km')).toBeVisible();
+  });
+
+  test('does not label a moved stop with its previous name', async () => {
+    const { api, ride } = await renderDetail();
+    const routeCoordinates = [SEVILLA, getPointNorthOf(SEVILLA, 60)];
+
+    act(() => api.rides.subscribeToRide.emit({ ...ride, routeCoordinates }));
+
+    expect(await screen.findByText('Stop 1')).toBeVisible();
   });
 
   test('shows notes as text', async () => {
@@ -118,6 +87,41 @@ describe('join and leave', () => {
     expect(screen.getByRole('button', { name: 'Leave' })).toBeVisible();
   });
 
+  test.each([
+    ['a double tap on Join joins', 200, 'Leave'],
+    ['a later second tap leaves', DOUBLE_TAP_INTERVAL_MS + 1, 'Join'],
+  ])('%s', async (_, intervalMs, expectedLabel) => {
+    await renderDetail();
+
+    await pressButtonTwice(/^(Join|Leave)$/, intervalMs);
+
+    expect(screen.getByRole('button', { name: expectedLabel })).toBeVisible();
+  });
+
+  test('a ride of a blocked organiser explains why it has no Join button', async () => {
+    await renderDetail({ blockedIds: [marcos.id] });
+
+    expect(await screen.findByText(/rides aren't available to you/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+  });
+
+  test('I can leave a ride after blocking its organiser', async () => {
+    await renderDetail({ riders: [marcos, me], blockedIds: [marcos.id] });
+
+    expect(screen.getByRole('button', { name: 'Leave' })).toBeVisible();
+  });
+
+  test('a leave made offline is confirmed when it arrives', async () => {
+    const { api, ride } = await renderDetail({ riders: [marcos, me] });
+    api.rides.leaveRide.mockResolvedValue({ ride: { ...ride, participantCount: 1, revision: 1 } });
+    await setOffline(true);
+    await pressButton('Leave');
+
+    await setOffline(false);
+
+    expect(await screen.findByText(`You've left ${ride.title}`)).toBeOnTheScreen();
+  });
+
   test('Leave frees my place without a confirmation', async () => {
     const { api, ride } = await renderDetail({ riders: [marcos, me] });
 
@@ -167,6 +171,13 @@ describe('participants', () => {
       displayName: 'Rocío Vega',
       rideId: ride.id,
     });
+  });
+
+  test('a blocked rider is counted but not named', async () => {
+    await renderDetail({ riders: [marcos, rocio], blockedIds: [rocio.id] });
+
+    expect(await screen.findByText("1 rider isn't shown because of a block.")).toBeVisible();
+    expect(screen.queryByText('Rocío Vega')).toBeNull();
   });
 
   test('a rider who has not joined requests only discoverable ones', async () => {

@@ -7,11 +7,12 @@ import { RideDayActions } from '../../ride-day/RideDayActions.js';
 import { MembershipControl } from './MembershipControl.js';
 
 /** The actions that my role and the status allow. With none, it only clears the home indicator. */
-export function RideActionBar({ ride, participation, membership }) {
+export function RideActionBar({ ride, participation, membership, isJoinBlocked }) {
   const insets = useSafeAreaInsets();
   const profileId = useProfileId();
   const hasRideDayActions = useHasRideDayActions(ride, participation) && !ride.isPending;
-  const canJoinOrLeave = ride.status === 'scheduled' && ride.organiserId !== profileId;
+  const canJoinOrLeave =
+    ride.status === 'scheduled' && ride.organiserId !== profileId && !isJoinBlocked;
   if (!hasRideDayActions && !canJoinOrLeave) return <View style={{ height: insets.bottom }} />;
 
   return (

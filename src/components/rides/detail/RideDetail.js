@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStyles } from '../../../hooks/common/useStyles.js';
+import { useBlockedIds } from '../../../hooks/riders/useBlockedIds.js';
 import { useMembership } from '../../../hooks/rides/useMembership.js';
 import { useRideParticipation } from '../../../hooks/rides/useRideParticipation.js';
 import { Divider } from '../../common/Divider.js';
@@ -26,6 +27,8 @@ export function RideDetail({ ride }) {
   const membership = useMembership(ride);
   const { participation, isStored } = useRideParticipation(ride);
   const isJoined = participation !== null;
+  const blockedIds = useBlockedIds();
+  const isJoinBlocked = !isJoined && blockedIds.has(ride.organiserId);
   const canChangeMotorcycle = isJoined && isStored && ride.status === 'scheduled';
 
   function openRider({ profileId, displayName }) {
@@ -39,7 +42,7 @@ export function RideDetail({ ride }) {
         title={ride.title}
         headerActions={!ride.isPending && <RideHeaderActions ride={ride} />}
       >
-        <RideStatusNotice ride={ride} isJoined={isJoined} />
+        <RideStatusNotice ride={ride} isJoined={isJoined} isJoinBlocked={isJoinBlocked} />
         {!ride.isPending && <LiveBanner ride={ride} participation={participation} />}
         <RideHeading ride={ride} participantCount={membership.participantCount} />
         <Divider />
@@ -61,7 +64,12 @@ export function RideDetail({ ride }) {
           onOpenRider={openRider}
         />
       </MapSheetLayout>
-      <RideActionBar ride={ride} participation={participation} membership={membership} />
+      <RideActionBar
+        ride={ride}
+        participation={participation}
+        membership={membership}
+        isJoinBlocked={isJoinBlocked}
+      />
     </Screen>
   );
 }

@@ -37,6 +37,13 @@ export function RideItinerary({ ride }) {
   const { data: stops } = useRideStops(ride.id);
   const [start, ...stopPoints] = ride.routeCoordinates;
 
+  // Cached stops can be older than the ride, and then belong to other points.
+  function getStopLabel(point, index) {
+    const stop = stops?.[index];
+    const isSamePoint = stop?.lat === point.lat && stop.lng === point.lng;
+    return isSamePoint ? stop.label : t('detail.stop', { order: index + 1 });
+  }
+
   function openDirections() {
     system
       .openDirections(start)
@@ -59,7 +66,7 @@ export function RideItinerary({ ride }) {
           key={index}
           order={index + 1}
           isLast={index === stopPoints.length - 1}
-          label={stops?.[index]?.label ?? t('detail.stop', { order: index + 1 })}
+          label={getStopLabel(point, index)}
           trailing={
             <Text variant="secondary" color="textSecondary">
               {format.formatKm(getDistanceKm(ride.routeCoordinates[index], point))}

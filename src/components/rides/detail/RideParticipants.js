@@ -22,11 +22,10 @@ function getRoleKey(ride, participantId, myProfileId) {
   return participantId === myProfileId ? 'participants.you' : null;
 }
 
-/** Tells a rider who has not joined why the list is shorter than the count. */
-function HiddenParticipantsNotice({ ride, hiddenCount }) {
+/** Explains why the list has `hiddenCount` fewer rows than the ride has participants. */
+function HiddenParticipantsNotice({ messageKey, hiddenCount }) {
   const { t } = useTranslation('rides');
   if (hiddenCount <= 0) return null;
-  const messageKey = ride.status === 'scheduled' ? 'participants.hidden' : 'participants.private';
   return (
     <Notice
       tone="neutral"
@@ -52,9 +51,11 @@ export function RideParticipants({ ride, participantCount, isJoined, onOpenRider
     onPress: () => setIsManageChosen(!isManaging),
   };
 
+  // The organiser still sees a blocked rider, in order to remove them.
+  const isBlocked = (participation) => !isOrganiser && blockedIds.has(participation.profileId);
+
   function renderRow(participation) {
-    // The organiser still sees a blocked rider, in order to remove them.
-    if (!isOrganiser && blockedIds.has(participation.profileId)) return null;
+    if (isBlocked(participation)) return null;
     const roleKey = getRoleKey(ride, participation.profileId, profileId);
     const removeButton = isManaging && participation.profileId !== profileId && (
       <IconButton
@@ -90,9 +91,15 @@ export function RideParticipants({ ride, participantCount, isJoined, onOpenRider
         {(participations) => (
           <>
             {participations.map(renderRow)}
+            <HiddenParticipantsNotice
+              messageKey="participants.blocked"
+              hiddenCount={participations.filter(isBlocked).length}
+            />
             {!isJoined && (
               <HiddenParticipantsNotice
-                ride={ride}
+                messageKey={
+                  ride.status === 'scheduled' ? 'participants.hidden' : 'participants.private'
+                }
                 hiddenCount={participantCount - participations.length}
               />
             )}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../common/Notice.js';
 
 /** Explains why a ride is not open. A participant of a started ride gets the live banner instead. */
-export function RideStatusNotice({ ride, isJoined }) {
+export function RideStatusNotice({ ride, isJoined, isJoinBlocked }) {
   const { t } = useTranslation('rides');
 
   if (ride.isPending) {
@@ -35,5 +35,6 @@ export function RideStatusNotice({ ride, isJoined }) {
   if (ride.status === 'started' && !isJoined) {
     return <Notice tone="success" icon={Radio} message={t('detail.started')} />;
   }
+  if (isJoinBlocked) return <Notice tone="neutral" icon={Ban} message={t('errors.join-blocked')} />;
   return null;
 }
