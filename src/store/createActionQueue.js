@@ -5,7 +5,8 @@ const MAX_SERVER_ERROR_COUNT = 3;
 
 /**
  * Creates the persisted queue of join, leave, create and check-in actions. It stores an action
- * before sending it, and sends in order, one at a time, between `resume()` and `pause()`.
+ * before sending it, and sends in order, one at a time, between `resume()` and `pause()`. `stop()`
+ * also ignores the response in flight, which no longer belongs to this queue's session.
  *
  * `onConfirmed(action, result)` and `onRefused(action, error)` run before the action is removed.
  * `onError(error)` receives storage and callback failures, which never block the queue.
@@ -20,13 +21,14 @@ export function createActionQueue({
   onError,
 }) {
   const store = createStore(() => ({ actions: [] }));
-  let isPaused = true;
+  let status = 'paused';
   let isSending = false;
   let retryTimeoutId = null;
 
   const getActions = () => store.getState().actions;
 
   async function saveActions(actions) {
+    if (status === 'stopped') return;
     store.setState({ actions });
     await storage.setItem(storageKey, JSON.stringify({ version: 1, actions })).catch(onError);
   }
@@ -38,6 +40,7 @@ export function createActionQueue({
   }
 
   async function settleAction(actionId, notify) {
+    if (status === 'stopped') return;
     try {
       await notify();
     } catch (error) {
@@ -69,7 +72,7 @@ export function createActionQueue({
     if (isSending) return;
     isSending = true;
     clearTimeout(retryTimeoutId);
-    while (!isPaused && getActions().length > 0) {
+    while (status === 'running' && getActions().length > 0) {
       const isSettled = await attemptAction(getActions()[0]);
       if (!isSettled) {
         retryTimeoutId = setTimeout(flushActions, getRetryDelayMs(getActions()[0].attemptCount));
@@ -100,12 +103,17 @@ export function createActionQueue({
     },
 
     resume() {
-      isPaused = false;
+      status = 'running';
       flushActions();
     },
 
     pause() {
-      isPaused = true;
+      status = 'paused';
+      clearTimeout(retryTimeoutId);
+    },
+
+    stop() {
+      status = 'stopped';
       clearTimeout(retryTimeoutId);
     },
   };

@@ -137,6 +137,34 @@ test('a confirmed action is not sent again after a restart', async () => {
   expect(restartedQueue.getActions()).toEqual([]);
 });
 
+describe('a response that arrives after stop', () => {
+  async function stopWithActionInFlight() {
+    const queue = await createQueue(
+      jest.fn(() => new Promise((_, reject) => setTimeout(reject, 1000, { reason: 'ride-full' }))),
+    );
+    await sendActions(queue, JOIN);
+    queue.stop();
+    return queue;
+  }
+
+  test('calls no callback', async () => {
+    const queue = await stopWithActionInFlight();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(queue.onRefused).not.toHaveBeenCalled();
+  });
+
+  test('does not overwrite the actions that a later queue stored', async () => {
+    await stopWithActionInFlight();
+    await (await createQueue()).enqueue(OTHER_JOIN);
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect((await createQueue()).getActions()).toMatchObject([JOIN, OTHER_JOIN]);
+  });
+});
+
 test('a callback that throws does not block the queue', async () => {
   const queue = await createQueue();
   queue.onConfirmed.mockRejectedValueOnce(new Error('Cache update failed'));

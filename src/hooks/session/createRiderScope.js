@@ -72,7 +72,7 @@ export function createRiderScope(services, profileId) {
       return () => {
         stopPersisting();
         stopFollowing();
-        actionQueue.pause();
+        actionQueue.stop();
       };
     },
   };
