@@ -7,6 +7,9 @@ import { useServices } from '../common/useServices.js';
 
 const PROBE_INTERVAL_MS = 5000;
 
+// By default NetInfo polls a Google URL on iOS. The app's own requests already show reachability.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 function setServerReachable(isServerReachable) {
   if (isServerReachable === useConnectivityStore.getState().isServerReachable) return;
   useConnectivityStore.setState({ isServerReachable });
@@ -20,6 +23,13 @@ function handleNetworkState(api, { isConnected }) {
   useConnectivityStore.setState({ isDeviceOffline, isServerReachable: true });
 }
 
+function handleAppState(appState) {
+  const isActive = appState === 'active';
+  focusManager.setFocused(isActive);
+  // iOS sends no network event to a suspended app.
+  if (isActive) NetInfo.refresh();
+}
+
 /** Keeps the connectivity store current from NetInfo and request outcomes, and refetches on return. */
 export function useConnectivityMonitor(profileId) {
   const { api } = useServices();
@@ -31,9 +41,7 @@ export function useConnectivityMonitor(profileId) {
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', handleAppState);
     return () => subscription.remove();
   }, []);
 
