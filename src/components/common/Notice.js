@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 import { TONES } from '../../constants/colors.js';
 import { RADIUS, SPACING } from '../../constants/layout.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useTheme } from '../../hooks/common/useTheme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
@@ -11,9 +12,11 @@ import { TextButton } from './TextButton.js';
 export function Notice({ title, message, icon = Info, tone = 'info', action, style }) {
   const { colors } = useTheme();
   const { background, content } = TONES[tone];
+  const isAlert = tone === 'error';
+  useAnnouncement(isAlert && (message ?? title));
   return (
     <View
-      role={tone === 'error' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       <Icon icon={icon} color={content} size={18} />

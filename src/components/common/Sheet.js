@@ -1,8 +1,9 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack.js';
@@ -28,19 +29,36 @@ function Background({ style }) {
   return <View style={[style, { pointerEvents: 'none' }]} />;
 }
 
+/** VoiceOver ignores only the siblings of a modal view, and this one is a sibling of the screens. */
+function ModalContainer({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 /**
  * A bottom sheet as tall as its content. `children` render outside the calling screen, so they
- * cannot call `useRoute`. `onClose` is called when the rider dismisses it.
+ * cannot call `useRoute`. `onClose` is called when the rider dismisses it or its screen is covered.
  */
 export function Sheet({ isOpen, onClose, title, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef(null);
   // `dismiss()` on a modal that is not presented leaves it unable to present again.
   const isPresentedRef = useRef(false);
 
   useAndroidBack(isOpen, onClose);
+
+  // A sheet is drawn above the navigator, so it would cover a ride opened by a link or notification.
+  useEffect(
+    () => (isOpen ? navigation.addListener('blur', () => onClose()) : undefined),
+    [navigation, isOpen, onClose],
+  );
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -64,6 +82,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
       topInset={insets.top + SPACING.xl}
       keyboardBlurBehavior="restore"
       enableContentPanningGesture={false}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       backgroundStyle={styles.background}
@@ -77,6 +96,7 @@ export function Sheet({ isOpen, onClose, title, children }) {
           role="dialog"
           aria-modal
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
         >
           <View style={styles.header}>
@@ -108,6 +128,7 @@ function Handle() {
 }
 
 const createStyles = (colors) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

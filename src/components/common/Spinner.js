@@ -6,6 +6,11 @@ export function Spinner({ color = 'primary', size = 'small', style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <ActivityIndicator aria-label={t('loading')} color={colors[color]} size={size} style={style} />
+    <ActivityIndicator
+      accessibilityLabel={t('loading')}
+      color={colors[color]}
+      size={size}
+      style={style}
+    />
   );
 }

@@ -19,7 +19,8 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled,
         ) : null}
       </View>
       <Switch
-        aria-label={label}
+        // React Native does not translate `aria-label` on a Switch.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -39,6 +39,7 @@ export function NotificationRow({ notification, isNew, onPress }) {
   return (
     <ListRow
       {...KIND_ICONS[notification.kind]}
+      label={[title, body, isNew && t('new')].filter(Boolean).join(', ')}
       title={title}
       subtitle={body}
       trailing={trailing}

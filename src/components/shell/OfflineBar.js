@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/layout.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useNow } from '../../hooks/common/useNow.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { Icon } from '../common/Icon.js';
@@ -28,6 +29,7 @@ export function OfflineBar() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const label = getLabel(t, getLastUpdateTime(useQueryClient()), useNow());
+  useAnnouncement(t('offline.bar'));
   return (
     <View accessible role="alert" style={styles.bar}>
       <Icon icon={WifiOff} color="onInverseSurface" size={15} />

@@ -3,11 +3,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHADOWS } from '../../constants/colors.js';
 import { GUTTER, MOTION_MS, RADIUS, SIZES, SPACING } from '../../constants/layout.js';
+import { useAnnouncement } from '../../hooks/common/useAnnouncement.js';
 import { useIsOffline } from '../../hooks/common/useIsOffline.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { dismissToast, useToastStore } from '../../store/toastStore.js';
@@ -33,15 +34,16 @@ function Toast({ toast }) {
     transform: [{ translateY: (entryProgress.get() - 1) * SPACING.lg }],
   }));
 
+  useAnnouncement(message);
+
   useEffect(() => {
     entryProgress.set(withTiming(1, { duration: MOTION_MS }));
-    AccessibilityInfo.announceForAccessibility(message);
     if (tone === 'success') Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
     if (tone === 'error') Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
     const durationMs = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeoutId = setTimeout(() => dismissToast(id), durationMs);
     return () => clearTimeout(timeoutId);
-  }, [id, message, tone, action, entryProgress]);
+  }, [id, tone, action, entryProgress]);
 
   function handleAction() {
     dismissToast(id);
