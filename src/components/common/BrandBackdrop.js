@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BRAND_GRADIENT } from '../../constants/colors.js';
 
 /** The root of a screen drawn on the brand gradient, in both themes. */
@@ -12,9 +13,11 @@ export function BrandBackdrop({
   children,
 }) {
   const isFocused = useIsFocused();
+  // The Offline bar takes the top inset, and leaves the status bar on the theme's background.
+  const isBehindStatusBar = useSafeAreaInsets().top > 0;
   return (
     <LinearGradient colors={colors} locations={locations} style={styles.backdrop}>
-      {isFocused && <StatusBar style={statusBarStyle} />}
+      {isFocused && isBehindStatusBar && <StatusBar style={statusBarStyle} />}
       {children}
     </LinearGradient>
   );
