@@ -4,6 +4,9 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 /** Android reads at most 2 MB per entry, and a UTF-16 code unit takes at most 3 bytes in UTF-8. */
 export const MAX_CACHE_LENGTH = 600_000;
 
+/** One long list must leave room for the other screens. */
+const MAX_PAGES_LENGTH = MAX_CACHE_LENGTH / 2;
+
 const STALE_TIME_MS = 30_000;
 
 export function createQueryClient(onError) {
@@ -39,13 +42,28 @@ function withoutError(query) {
   };
 }
 
+/** Keeps the first page of a paged query, and the following ones that fit `MAX_PAGES_LENGTH`. */
+function withLeadingPages(query) {
+  const { pages, pageParams } = query.state.data ?? {};
+  if (!pageParams) return query;
+
+  let pageCount = 0;
+  let totalLength = 0;
+  for (const page of pages) {
+    totalLength += JSON.stringify(page).length;
+    if (pageCount > 0 && totalLength > MAX_PAGES_LENGTH) break;
+    pageCount += 1;
+  }
+  const data = { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
+  return { ...query, state: { ...query.state, data } };
+}
+
 /** Keeps the queries that fit `MAX_CACHE_LENGTH`: `meta.isEssential` ones first, then the newest. */
 export function serializeCache(persistedClient) {
+  const candidates = persistedClient.clientState.queries.map(withoutError).map(withLeadingPages);
   const queries = [];
   let totalLength = 0;
-  for (const query of persistedClient.clientState.queries
-    .map(withoutError)
-    .sort(compareRetention)) {
+  for (const query of candidates.sort(compareRetention)) {
     const queryLength = JSON.stringify(query).length;
     if (totalLength + queryLength > MAX_CACHE_LENGTH) continue;
     totalLength += queryLength;

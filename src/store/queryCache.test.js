@@ -26,6 +26,15 @@ test('keeps an essential query before a newer one', () => {
   ]);
 });
 
+test('keeps the leading pages of a list that is longer than the cache', () => {
+  const pages = ['a', 'b', 'c', 'd', 'e', 'f'].map((text) => text.repeat(MAX_CACHE_LENGTH / 5));
+  const query = buildQuery('rides', { data: { pages, pageParams: [null, 1, 2, 3, 4, 5] } });
+
+  const { data } = getStoredQueries([query])[0].state;
+
+  expect(data).toEqual({ pages: pages.slice(0, 2), pageParams: [null, 1] });
+});
+
 test("stays under Android's limit for one entry with three-byte characters", () => {
   const queries = Array.from({ length: 500 }, (_, index) =>
     buildQuery(`query-${index}`, { data: '€'.repeat(10_000) }),

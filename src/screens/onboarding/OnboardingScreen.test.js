@@ -1,7 +1,7 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   createSubscription,
-  flushUpdates,
+  pressButton,
   renderScreen,
   setOffline,
 } from '../../../test/support/screen/index.js';
@@ -15,11 +15,6 @@ const renderOnboarding = (api) =>
     api,
     routes: { LocalitySearch: LocalitySearchScreen },
   });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
 
 async function fillProfile() {
   fireEvent.changeText(screen.getByLabelText('Your name'), '  Lucía   Moreno ');
