@@ -66,6 +66,8 @@ function createPhoneProject(platform, preset) {
 export default {
   // The first render of a screen compiles React Native's lazily required modules.
   testTimeout: 30_000,
+  // Each screen test file leaves about 80 MB in its worker.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeOptions,
