@@ -1,3 +1,4 @@
+import { cleanup } from '@testing-library/react-native/pure';
 import 'react-native-gesture-handler/jestSetup';
 import './mockAsyncStorage.js';
 
@@ -20,6 +21,10 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/lib/modu
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 require('react-native-reanimated').setUpTests();
+
+// The library's own cleanup waits a macrotask before it unmounts. Animation frames of the stack
+// navigator and FlashList that a test left pending would set state then, outside `act`.
+afterEach(cleanup);
 
 // @react-navigation/stack triggers this warning on import, in every test file.
 const printWarning = console.warn;
