@@ -1,6 +1,14 @@
 import { DAY_MS, MINUTE_MS } from '@rafaga/domain';
 import { readRecord } from '../../functions/src/common/readRecords.js';
-import { addRide, callFake, db, expect, relaunchApp, test } from '../support/browser/index.js';
+import {
+  addRide,
+  callFake,
+  db,
+  expect,
+  relaunchApp,
+  test,
+  waitUntilStored,
+} from '../support/browser/index.js';
 import {
   addDueRide,
   addStartedRide,
@@ -23,10 +31,6 @@ async function expectOneAward(page, rider) {
   await expect(page.getByText("You're checked in: +130 points")).toBeVisible();
   await expect(page.getByText(/didn't count/)).toHaveCount(0);
   expect(await readProfile(rider)).toMatchObject({ points: rider.points + 130, totalKm: 120 });
-}
-
-async function waitUntilStored(page, text) {
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
 }
 
 /** Lets calls of `functionName` commit, but loses their responses. Returns the route's remover. */

@@ -21,7 +21,8 @@ export function CheckInCapture({ ride }) {
   const { t } = useTranslation('rideDay');
   const { system, crashReporter } = useServices();
   const enqueueAction = useEnqueueAction();
-  const submitProof = (proof) => enqueueAction({ type: 'checkIn', rideId: ride.id, proof });
+  const submitProof = (proof) =>
+    enqueueAction({ type: 'checkIn', rideId: ride.id, rideStartsAt: ride.startsAt, proof });
   const { failure, locate } = usePositionProof(ride, submitProof);
   const cameraPermission = usePermission('camera');
   const [hasCameraFailed, setHasCameraFailed] = useState(false);

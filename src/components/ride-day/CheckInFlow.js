@@ -6,12 +6,12 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat.js';
-import { useIsOffline } from '../../hooks/common/useIsOffline.js';
 import { getRefusalMessage } from '../../hooks/ride-day/getRefusalMessage.js';
 import { useCheckInState } from '../../hooks/ride-day/useCheckInState.js';
 import { useRideParticipation } from '../../hooks/rides/useRideParticipation.js';
 import { Button } from '../common/Button.js';
 import { Card } from '../common/Card.js';
+import { Notice } from '../common/Notice.js';
 import { StatRow } from '../common/StatRow.js';
 import { CheckInCapture } from './CheckInCapture.js';
 import { CheckInStep } from './CheckInStep.js';
@@ -21,9 +21,11 @@ export function CheckInFlow({ ride }) {
   const { t } = useTranslation('rideDay');
   const navigation = useNavigation();
   const { formatNumber, formatTime } = useFormat();
-  const isOffline = useIsOffline();
-  const { participation } = useRideParticipation(ride);
-  const { status, refusal, canRetry, retry } = useCheckInState(ride, participation);
+  const { participation, isStored } = useRideParticipation(ride);
+  const { status, isDelayed, refusalMessage, canRetry, retry } = useCheckInState(
+    ride,
+    participation,
+  );
   const doneButton = <Button label={t('actions.done')} onPress={() => navigation.goBack()} />;
 
   if (status === 'open') return <CheckInCapture ride={ride} />;
@@ -51,7 +53,7 @@ export function CheckInFlow({ ride }) {
     );
   }
 
-  if (status === 'pending' && isOffline) {
+  if (isDelayed) {
     return (
       <CheckInStep
         icon={CloudUpload}
@@ -59,7 +61,9 @@ export function CheckInFlow({ ride }) {
         title={t('checkIn.saved.title')}
         message={t('checkIn.saved.message')}
         actions={doneButton}
-      />
+      >
+        {!isStored && <Notice tone="warning" message={t('checkIn.saved.joinPending')} />}
+      </CheckInStep>
     );
   }
 
@@ -85,7 +89,7 @@ export function CheckInFlow({ ride }) {
         icon={X}
         tone="error"
         title={t('banner.refused')}
-        message={getRefusalMessage(refusal)}
+        message={refusalMessage}
         actions={actions}
       />
     );

@@ -4,7 +4,6 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat.js';
-import { getRefusalMessage } from '../../hooks/ride-day/getRefusalMessage.js';
 import { useCheckInState } from '../../hooks/ride-day/useCheckInState.js';
 import { Banner } from './Banner.js';
 
@@ -16,7 +15,7 @@ export function LiveBanner({ ride, participation, onPress }) {
   const { t } = useTranslation('rideDay');
   const navigation = useNavigation();
   const { formatTime } = useFormat();
-  const { status, refusal, canRetry, retry } = useCheckInState(ride, participation);
+  const { status, refusalMessage, canRetry, retry } = useCheckInState(ride, participation);
 
   function getContent() {
     if (status === 'pending') {
@@ -32,7 +31,7 @@ export function LiveBanner({ ride, participation, onPress }) {
         icon: CircleAlert,
         tone: 'error',
         title: t('banner.refused'),
-        message: getRefusalMessage(refusal),
+        message: refusalMessage,
       };
     }
     if (ride.status !== 'started' || !participation) return null;

@@ -3,7 +3,10 @@ import { showToast } from '../../store/toastStore.js';
 import { applyAward } from '../ride-day/applyAward.js';
 import { reportCheckInRefusal } from '../ride-day/checkInRefusal.js';
 
-/** The action is `{ rideId, proof }`; `proof` is the `{ position }` or `{ code }` captured at the tap. */
+/**
+ * The action is `{ rideId, rideStartsAt, proof }`. `proof` is the `{ position }` or `{ code }`
+ * captured at the tap.
+ */
 export const checkInAction = {
   send: ({ services }, { rideId, proof }) => services.api.rideDay.checkIn({ rideId, ...proof }),
 
@@ -12,7 +15,7 @@ export const checkInAction = {
     applyAward(queryClient, rideId, award);
   },
 
-  onRefused(context, { rideId, proof }, { reason, details }) {
-    reportCheckInRefusal(context, rideId, { reason, details, proof });
+  onRefused(context, { rideId, rideStartsAt, proof }, { reason, details }) {
+    reportCheckInRefusal(context, { reason, details, checkIn: { rideId, rideStartsAt, proof } });
   },
 };

@@ -4,9 +4,14 @@ import { navigateTo, navigationRef } from '../../store/navigationRef.js';
 import { MY_PARTICIPATIONS_KEY } from '../rides/rideCache.js';
 import { HISTORY_KEY } from './useHistory.js';
 
-function openLevelUp(award) {
+function isCheckInOpen(rideId) {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : null;
+  return route?.name === 'CheckIn' && route.params.rideId === rideId;
+}
+
+function openLevelUp(rideId, award) {
   // The celebration also confirms the check-in, so it takes the place of that screen.
-  if (navigationRef.isReady() && navigationRef.getCurrentRoute().name === 'CheckIn') {
+  if (isCheckInOpen(rideId)) {
     navigationRef.dispatch(StackActions.replace('LevelUp', { award }));
   } else {
     navigateTo('LevelUp', { award });
@@ -22,5 +27,5 @@ export function applyAward(queryClient, rideId, award) {
     ),
   );
   queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
-  if (isLevelUp(award)) openLevelUp(award);
+  if (isLevelUp(award)) openLevelUp(rideId, award);
 }

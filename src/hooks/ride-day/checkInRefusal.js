@@ -9,8 +9,13 @@ const RESENDABLE_REASONS = ['ride-not-started', 'server-error'];
 /** No retry can succeed after these refusals. */
 const FINAL_REASONS = ['ride-finished', 'ride-cancelled', 'ride-not-found', 'not-joined'];
 
-/** Key of `{ reason, details, proof }`, kept in the stored cache so that it outlasts its toast. */
-export const getCheckInRefusalKey = (rideId) => ['checkInRefusal', rideId];
+/**
+ * Key of `{ reason, details, checkIn }`, kept in the stored cache so that it outlasts its toast.
+ * `rideStartsAt` keeps the refusal and its proof from applying to the ride once it is rescheduled.
+ */
+export function getCheckInRefusalKey({ rideId, rideStartsAt }) {
+  return ['checkInRefusal', rideId, rideStartsAt];
+}
 
 function getToastMessage(refusal) {
   return i18n.t('rideDay:checkIn.refusedToast', { reason: getRefusalMessage(refusal) });
@@ -24,20 +29,22 @@ function dismissRefusalToast(refusal) {
 }
 
 /** Clears `refusal` and opens Check-in, which resends the proof or captures a new one. */
-export function retryCheckIn({ queryClient, enqueueAction }, rideId, refusal) {
+export function retryCheckIn({ queryClient, enqueueAction }, refusal) {
+  const { reason, checkIn } = refusal;
   dismissRefusalToast(refusal);
-  if (RESENDABLE_REASONS.includes(refusal.reason)) {
-    enqueueAction({ type: 'checkIn', rideId, proof: refusal.proof });
-  }
-  queryClient.setQueryData(getCheckInRefusalKey(rideId), null);
-  navigateTo('CheckIn', { rideId });
+  if (RESENDABLE_REASONS.includes(reason)) enqueueAction({ type: 'checkIn', ...checkIn });
+  queryClient.setQueryData(getCheckInRefusalKey(checkIn), null);
+  navigateTo('CheckIn', { rideId: checkIn.rideId });
 }
 
-export function reportCheckInRefusal(context, rideId, refusal) {
-  context.queryClient.setQueryData(getCheckInRefusalKey(rideId), refusal);
+export function reportCheckInRefusal(context, refusal) {
+  // A stored `not-joined` would be shown, wrongly, after a later join.
+  if (refusal.reason !== 'not-joined') {
+    context.queryClient.setQueryData(getCheckInRefusalKey(refusal.checkIn), refusal);
+  }
   const retryAction = {
     label: i18n.t('actions.retry'),
-    onPress: () => retryCheckIn(context, rideId, refusal),
+    onPress: () => retryCheckIn(context, refusal),
   };
   showToast({
     message: getToastMessage(refusal),

@@ -20,7 +20,12 @@ export function useStartRide(ride) {
 
   function handleSuccess(award) {
     showToast({ message: t('start.success', { points: award.earnedPoints }) });
-    storeRide(queryClient, { ...ride, status: 'started', startedAt: award.checkedInAt });
+    storeRide(queryClient, {
+      ...ride,
+      status: 'started',
+      startedAt: award.checkedInAt,
+      revision: ride.revision + 1,
+    });
     applyAward(queryClient, ride.id, award);
   }
 

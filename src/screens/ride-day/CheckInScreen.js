@@ -18,7 +18,7 @@ export function CheckInScreen({ route }) {
       <QueryBoundary query={rideQuery} skeleton={<Spinner size="large" />}>
         {(ride) =>
           ride ? (
-            <CheckInFlow ride={ride} />
+            <CheckInFlow key={ride.id} ride={ride} />
           ) : (
             <EmptyState icon={SearchX} title={t('errors.ride-not-found')} />
           )

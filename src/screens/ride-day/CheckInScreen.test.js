@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   buildRide,
-  flushUpdates,
   getPointNorthOf,
+  pressButton,
   renderScreen,
   setOffline,
   SEVILLA,
@@ -23,7 +23,6 @@ const SUCCESS_TOAST = "You're checked in: +130 points";
 const locateAt = (distanceKm, accuracy = 10) => ({
   position: { ...getPointNorthOf(SEVILLA, distanceKm), accuracy },
 });
-const pressButton = (name) => fireEvent.press(screen.getAllByRole('button', { name })[0]);
 
 function renderCheckIn({
   ride = buildStartedRide(),
@@ -71,7 +70,7 @@ describe('by location', () => {
     const { services } = await renderCheckIn({ location: locateAt(2) });
     await screen.findByTestId('qr-scanner');
     services.location.configure(locateAt(0));
-    pressButton('Use my location');
+    await pressButton('Use my location');
     expect(await screen.findByText(SUCCESS_TOAST)).toBeOnTheScreen();
   });
 
@@ -92,7 +91,7 @@ describe('by QR code', () => {
       getPosition: () => new Promise(() => {}),
     };
     await renderCheckIn({ services: { location } });
-    pressButton('Scan the QR code instead');
+    await pressButton('Scan the QR code instead');
     expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
   });
 
@@ -133,7 +132,7 @@ describe('permissions', () => {
   test('with both denied, the screen explains and opens Settings', async () => {
     const { services } = await renderCheckIn({ location: DENIED, camera: DENIED });
     await screen.findByText('Check-in needs your location or camera');
-    pressButton('Open Settings');
+    await pressButton('Open Settings');
     expect(services.system.settingsOpenCount).toBe(1);
   });
 
@@ -181,14 +180,14 @@ describe('refusal', () => {
   test('a retry after a wrong secret scans again', async () => {
     await renderCheckIn({ location: DENIED, checkIn: refuseOnce('wrong-secret') });
     await scanCode(CODE);
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry check-in' }));
+    await pressButton('Retry check-in');
     expect(await screen.findByTestId('qr-scanner')).toBeOnTheScreen();
   });
 
   test('a retry dismisses the error toast', async () => {
     await renderCheckIn({ location: DENIED, checkIn: refuseOnce('wrong-secret') });
     await scanCode(CODE);
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry check-in' }));
+    await pressButton('Retry check-in');
     await screen.findByTestId('qr-scanner');
     expect(screen.queryByText(/^Your check-in didn't count\./)).toBeNull();
   });
@@ -199,8 +198,7 @@ describe('refusal', () => {
     await screen.findByRole('button', { name: 'Retry check-in' });
     services.location.configure(locateAt(20));
 
-    pressButton('Retry check-in');
-    await flushUpdates();
+    await pressButton('Retry check-in');
 
     expect(await screen.findByText(SUCCESS_TOAST)).toBeOnTheScreen();
     expect(checkIn.mock.calls[1]).toEqual(checkIn.mock.calls[0]);
