@@ -43,6 +43,27 @@ test('the organiser fetches the whole check-in code', async () => {
   expect(await api.fetchCheckInCode(ride.id)).toBe(`ride:${ride.id}:${QR_SECRET}`);
 });
 
+test('a guide who has not joined receives only the current rides that they guide', async () => {
+  const [organiser, guide] = await Promise.all([addRider(), addRider()]);
+  const ride = await addRide(organiser, { guideId: guide.id });
+  await addRide(organiser, { guideId: guide.id, status: 'finished' });
+  await addRide(organiser);
+  const { api } = await createCountingApi(guide);
+
+  const rides = await new Promise((resolve, reject) => {
+    const unsubscribe = api.subscribeToGuidedRides(
+      guide.id,
+      (guidedRides) => {
+        unsubscribe();
+        resolve(guidedRides);
+      },
+      reject,
+    );
+  });
+
+  expect(rides).toMatchObject([{ id: ride.id }]);
+});
+
 test('history pages hold each ride once, latest first', async () => {
   const rider = await addRiderWithHistory(3);
   const { api } = await createCountingApi(rider);

@@ -5,7 +5,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/layout.js';
-import { useCheckInCode } from '../../hooks/ride-day/useCheckInCode.js';
 import { useRideDayActions } from '../../hooks/ride-day/useRideDayActions.js';
 import { Button } from '../common/Button.js';
 import { StartRideButton } from './StartRideButton.js';
@@ -17,8 +16,6 @@ export function RideDayActions({ ride, participation }) {
     ride,
     participation,
   );
-  // Stores the code for a guide who has not joined, whose rides are not prefetched.
-  useCheckInCode(ride);
 
   const hasPrimaryAction = canStart || canCheckIn || canRetryCheckIn;
   if (!hasPrimaryAction && !canShowCode) return null;

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   buildParticipation,
   buildProfile,
   buildRide,
+  pressButton,
   renderScreen,
   setOffline,
 } from '../../../test/support/screen/index.js';
@@ -16,7 +17,6 @@ const getButtonNames = () =>
   screen
     .queryAllByRole('button')
     .map((button) => button.props['aria-label'] ?? button.props.accessibilityLabel);
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 function renderActions(ride, { startRide = async () => buildAward(), ...options } = {}) {
   const participation = buildParticipation(ride, buildProfile());

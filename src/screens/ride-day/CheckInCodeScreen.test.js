@@ -3,11 +3,16 @@ import QRCode from 'react-native-qrcode-svg';
 import {
   buildParticipation,
   buildProfile,
+  createSubscription,
   flushUpdates,
+  pressButton,
   renderScreen,
   setOffline,
 } from '../../../test/support/screen/index.js';
 import { buildStartedRide, createJoinedRideApi } from '../../../test/support/screen/rideDay.js';
+import { Button } from '../../components/common/Button.js';
+import { useCheckInCodePrefetch } from '../../hooks/ride-day/useCheckInCodePrefetch.js';
+import { ApiError } from '../../services/firebase/apiError.js';
 import { CheckInCodeScreen } from './CheckInCodeScreen.js';
 
 const CODE = 'ride:sierra-norte:s3cret';
@@ -59,4 +64,25 @@ test('offline, the code stays and the list is marked as possibly out of date', a
 test('before the start, the organiser can start from here', async () => {
   await renderCheckInCode({ organiserId: 'lucia', status: 'scheduled', startedAt: null });
   expect(await screen.findByRole('button', { name: 'Start ride' })).toBeOnTheScreen();
+});
+
+test('a guide who has neither joined nor opened the ride can show the code offline', async () => {
+  const ride = buildStartedRide({ guideId: 'lucia' });
+  function PrefetchingScreen({ navigation }) {
+    useCheckInCodePrefetch();
+    const openCode = () => navigation.navigate('CheckInCode', { rideId: ride.id });
+    return <Button label="Show QR" onPress={openCode} />;
+  }
+  const rideDay = {
+    subscribeToGuidedRides: createSubscription([ride]),
+    fetchCheckInCode: jest.fn(async () => CODE),
+  };
+  const routes = { CheckInCode: CheckInCodeScreen };
+  await renderScreen(PrefetchingScreen, { api: { rideDay }, routes });
+  await setOffline(true);
+  rideDay.fetchCheckInCode.mockRejectedValue(new ApiError('network'));
+
+  await pressButton('Show QR');
+
+  expect(await screen.findByRole('img', { name: 'Check-in QR code' })).toBeOnTheScreen();
 });

@@ -48,6 +48,16 @@ export function createRideDayApi(client) {
       return formatCheckInCode(rideId, qrSecret);
     },
 
+    /** Emits the scheduled and started rides whose guide is `profileId`, joined or not. */
+    subscribeToGuidedRides(profileId, onData, onError) {
+      const guidedRides = query(
+        collection(db, 'rides'),
+        where('guideId', '==', profileId),
+        where('status', 'in', ['scheduled', 'started']),
+      );
+      return client.subscribeToRecords(guidedRides, onData, onError);
+    },
+
     /** Returns `{ rides, nextCursor }`, latest check-in first. `cursor` is null for the first page. */
     async fetchHistoryPage(profileId, { pageSize, cursor }) {
       const events = await fetchKmEvents(profileId, { pageSize, cursor });
