@@ -11,10 +11,13 @@ import { useStyles } from '../../hooks/common/useStyles.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
-function Backdrop(props) {
+function Backdrop({ style, ...props }) {
+  const styles = useStyles(createStyles);
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[style, styles.backdrop]}
+      opacity={1}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
@@ -129,6 +132,7 @@ function Handle() {
 
 const createStyles = (colors) => ({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

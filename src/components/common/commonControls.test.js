@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Modal } from 'react-native';
 import { renderScreen } from '../../../test/support/screen/index.js';
+import { requestConfirmation } from '../../store/dialogStore.js';
 import { navigateTo } from '../../store/navigationRef.js';
 import { Sheet } from './Sheet.js';
 import { SwitchRow } from './SwitchRow.js';
@@ -27,4 +28,14 @@ test("a field's error is announced to screen readers", async () => {
   await renderScreen(() => <TextField label="Name" error="Enter your name." />);
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter your name.');
+});
+
+test('a dialog has no native exit animation, during which iOS would drop the next dialog', async () => {
+  await renderScreen(() => null);
+
+  await act(async () => {
+    requestConfirmation({ title: 'Too far', confirmLabel: 'Try again' });
+  });
+
+  expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe('none');
 });

@@ -1,12 +1,26 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
-import { RADIUS, SPACING } from '../../constants/layout.js';
+import Animated from 'react-native-reanimated';
+import { MOTION_MS, RADIUS, SPACING } from '../../constants/layout.js';
 import { useStyles } from '../../hooks/common/useStyles.js';
 import { closeDialog, useDialogStore } from '../../store/dialogStore.js';
 import { Button } from '../common/Button.js';
 import { Text } from '../common/Text.js';
 import { TextButton } from '../common/TextButton.js';
+
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: MOTION_MS };
+
+function Scrim({ children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Animated.View style={[styles.scrim, FADE_IN]}>
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        {children}
+      </ScrollView>
+    </Animated.View>
+  );
+}
 
 /** Renders the dialog that `requestConfirmation` opens. */
 export function DialogHost() {
@@ -24,15 +38,12 @@ export function DialogHost() {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS does not present a modal during the exit animation of another, as after a failed retry.
+      animationType="none"
       aria-label={dialog.title}
       onRequestClose={() => closeDialog(false)}
     >
-      <ScrollView
-        style={styles.scrim}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-      >
+      <Scrim>
         <View role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
           <Text role="heading" variant="heading" align="center">
             {dialog.title}
@@ -53,13 +64,13 @@ export function DialogHost() {
             onPress={() => closeDialog(false)}
           />
         </View>
-      </ScrollView>
+      </Scrim>
     </Modal>
   );
 }
 
 const createStyles = (colors) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
   dialog: {
     width: '100%',
