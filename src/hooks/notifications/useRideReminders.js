@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationStore } from '../../store/notificationStore.js';
 import { useFormat } from '../common/useFormat.js';
 import { useServices } from '../common/useServices.js';
+import { useMyParticipations } from '../rides/useMyParticipations.js';
 import { useMyRides } from '../rides/useMyRides.js';
 
 const REMINDER_LEAD_MS = 2 * HOUR_MS;
@@ -14,6 +15,8 @@ export function useRideReminders() {
   const { formatTime } = useFormat();
   const { localNotifications, crashReporter } = useServices();
   const hasAskedPermission = useNotificationStore((state) => state.hasAskedPermission);
+  // With no stored cache and no connection, an empty list does not mean that I have no rides.
+  const areRidesKnown = useMyParticipations().data !== undefined;
 
   const reminders = useMyRides()
     .filter(({ ride }) => ride.status === 'scheduled')
@@ -40,7 +43,7 @@ export function useRideReminders() {
   }, [needsPermission, localNotifications, crashReporter]);
 
   useEffect(() => {
-    if (needsPermission) return;
+    if (needsPermission || !areRidesKnown) return;
     localNotifications.replaceReminders(JSON.parse(remindersJson)).catch(crashReporter.recordError);
-  }, [remindersJson, needsPermission, localNotifications, crashReporter]);
+  }, [remindersJson, needsPermission, areRidesKnown, localNotifications, crashReporter]);
 }
