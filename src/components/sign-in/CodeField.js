@@ -15,6 +15,15 @@ import { Text } from '../common/Text.js';
 
 const SHAKE_OFFSETS = [-8, 8, -5, 5, 0];
 
+const getDigits = (text) => text.replace(/\D/g, '');
+
+/** A whole code that is pasted after some typed digits replaces them. */
+function parseCode(text, previousCode) {
+  const addedDigits = getDigits(text.slice(previousCode.length));
+  if (addedDigits.length === SIGN_IN_CODE.length) return addedDigits;
+  return getDigits(text).slice(0, SIGN_IN_CODE.length);
+}
+
 /** Draws one cell per digit below a single transparent input, so that paste and autofill work. */
 export function CodeField({ code, onChange, error }) {
   const { t } = useTranslation('signIn');
@@ -49,7 +58,7 @@ export function CodeField({ code, onChange, error }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           value={code}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE.length))}
+          onChangeText={(text) => onChange(parseCode(text, code))}
           style={styles.input}
         />
       </Animated.View>

@@ -10,6 +10,9 @@ import { RoadScene } from '../illustrations/RoadScene.js';
 
 const SCENE_ASPECT_RATIO = 390 / 300;
 
+/** Height of the heading and the card, down to the submit button. */
+const MIN_FORM_HEIGHT = 370;
+
 /** Height below the focused field that holds its error and the submit button. */
 const KEYBOARD_OFFSET = 130;
 
@@ -17,7 +20,10 @@ const KEYBOARD_OFFSET = 130;
 export function SignInLayout({ heading, topAction, children }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const sceneHeight = width / SCENE_ASPECT_RATIO;
+  // Negative on a short phone, where the sky is cropped to keep the submit button in view.
+  const sceneTop = Math.min(insets.top, height - sceneHeight - MIN_FORM_HEIGHT);
 
   return (
     <BrandBackdrop statusBarStyle="dark" colors={SKY_GRADIENT}>
@@ -25,9 +31,11 @@ export function SignInLayout({ heading, topAction, children }) {
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"
         bounces={false}
-        contentContainerStyle={[styles.content, { paddingTop: insets.top }]}
+        contentContainerStyle={styles.content}
       >
-        <RoadScene width={width} height={width / SCENE_ASPECT_RATIO} aria-hidden />
+        <View style={{ marginTop: sceneTop }}>
+          <RoadScene width={width} height={sceneHeight} aria-hidden />
+        </View>
         <LinearGradient colors={SCENE_FADE_GRADIENT} style={styles.sceneFade} />
         <LinearGradient
           colors={GROUND_GRADIENT}

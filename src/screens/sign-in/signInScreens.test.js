@@ -80,6 +80,15 @@ describe('CodeScreen', () => {
     expect(api.session.signInWithCode).toHaveBeenCalledWith(EMAIL, '004217');
   });
 
+  test('a pasted code replaces the digits typed before it', async () => {
+    const { api } = await renderCodeScreen({});
+    await enterCode('00');
+
+    await enterCode('00004217');
+
+    expect(api.session.signInWithCode).toHaveBeenCalledWith(EMAIL, '004217');
+  });
+
   test('clears a wrong code', async () => {
     await renderCodeScreen({
       signInWithCode: rejectWith('code-wrong', { remainingAttemptCount: 4 }),
