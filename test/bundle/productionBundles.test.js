@@ -37,6 +37,16 @@ describe('production bundles', () => {
       assert.ok(sources.includes('/src/services/device/MapView.js'));
     });
 
+    // With two copies of @firebase/app, Auth and Firestore register in one and fail in the other.
+    test(`${platform} holds one copy of Firebase, in its React Native builds`, () => {
+      const { sources } = readBundle(platform);
+
+      const findSources = (directory) => sources.filter((source) => source.includes(directory));
+      assert.equal(findSources('/@firebase/app/').length, 1);
+      assert.match(findSources('/@firebase/auth/')[0], /\/rn\//);
+      assert.match(findSources('/@firebase/firestore/')[0], /\.rn\.js$/);
+    });
+
     test(`${platform} holds no development, test or server code`, () => {
       const { sources } = readBundle(platform);
 
