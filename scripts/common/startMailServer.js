@@ -6,12 +6,16 @@ import { ports } from './environment.js';
 
 const SIGN_IN_CODE_PATTERN = /\b\d{3} ?\d{3}\b/;
 
-function toMessage({ to, subject, text, html }) {
+function toMessage({ to, subject, text, html }, envelope) {
   const code = SIGN_IN_CODE_PATTERN.exec(text)?.[0].replace(' ', '') ?? null;
-  return { to: to.value[0].address, subject, text, html, code };
+  const recipients = envelope.rcptTo.map(({ address }) => address);
+  return { to: to.value[0].address, recipients, subject, text, html, code };
 }
 
-/** Passes each message to `onMessage({ to, subject, text, html, code })`; resolves to a stop function. */
+/**
+ * Passes each message to `onMessage({ to, recipients, subject, text, html, code })`, where
+ * `recipients` are those of the SMTP envelope. Resolves to a stop function.
+ */
 export async function startMailServer(onMessage) {
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -19,7 +23,7 @@ export async function startMailServer(onMessage) {
     closeTimeout: 100,
     onData(stream, session, callback) {
       simpleParser(stream)
-        .then((mail) => onMessage(toMessage(mail)))
+        .then((mail) => onMessage(toMessage(mail, session.envelope)))
         .then(() => callback(), callback);
     },
   });

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@rafaga/domain';
-import { addRide, addRider, db, expect, relaunchApp, test } from '../support/browser/index.js';
+import { addRide, addRider, db, expect, test } from '../support/browser/index.js';
+import { openCrashScreen, relaunchWithStorage } from '../support/browser/corruptStorage.js';
 import { signIn } from '../support/browser/signIn.js';
 
 const TITLE = 'Curvas a Ronda';
@@ -13,19 +14,6 @@ async function openWithStoredRide(page, openApp) {
   await openApp(rider);
   await expect.poll(() => readStorage(page)).toContain(TITLE);
   return { rider, ride };
-}
-
-/** Restarts the app with `value` stored under every key that contains `keyPart`. */
-async function relaunchWithStorage(page, keyPart, value) {
-  await page.addInitScript(
-    (replacement) => {
-      for (const key of Object.keys(localStorage)) {
-        if (key.includes(replacement.keyPart)) localStorage.setItem(key, replacement.value);
-      }
-    },
-    { keyPart, value },
-  );
-  await relaunchApp(page);
 }
 
 test('with every stored value truncated, the app opens signed in and reloads', async ({
@@ -48,15 +36,7 @@ test('a stored cache that breaks a screen is discarded by Restart', async ({
 }) => {
   consoleErrors.allow(/TypeError/);
   await openWithStoredRide(page, openApp);
-  const queryKey = ['notifications', 'list'];
-  const query = {
-    queryKey,
-    queryHash: JSON.stringify(queryKey),
-    state: { status: 'success', data: [null], dataUpdatedAt: 1 },
-  };
-  const cache = { buster: '1', timestamp: 1, clientState: { mutations: [], queries: [query] } };
-  await relaunchWithStorage(page, ':cache', JSON.stringify(cache));
-  await page.getByRole('button', { name: 'Notifications' }).click();
+  await openCrashScreen(page);
 
   await page.getByRole('button', { name: 'Restart' }).click();
   await page.getByRole('button', { name: 'Notifications' }).click();

@@ -16,9 +16,9 @@ import {
 
 const TITLE = 'Curvas a Ronda';
 
-async function addJoinedRide() {
+async function addJoinedRide(title = TITLE) {
   const [organiser, rider] = await Promise.all([addRider(), addRider()]);
-  const ride = await addRide(organiser, { title: TITLE });
+  const ride = await addRide(organiser, { title });
   await addParticipation(ride, rider);
   const cancel = () => cancelRide(dependencies, { profileId: organiser.id }, { rideId: ride.id });
   return { rider, ride, cancel };
@@ -102,4 +102,40 @@ test('a tap on a displayed notification opens its ride', async ({ page, openApp 
   await callFake(page, 'localNotifications.openRide', ride.id);
 
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
+});
+
+test.describe('a title with markup, quotes, an emoji and a header line', () => {
+  const FIRST_LINE = `<script>"Paco's"</script> 🏍️`;
+  const HEADER_LINE = 'Bcc: eve@example.com';
+
+  // The title is stored directly, so that the e-mail does not rely on the form's normalization.
+  async function receiveCancellation(mailbox) {
+    const { rider, cancel } = await addJoinedRide(`${FIRST_LINE}\r\n${HEADER_LINE}`);
+    await cancel();
+    return { rider, message: await mailbox.waitForMessage(rider.email, /^Ride cancelled/) };
+  }
+
+  test('is one line of text in the subject', async ({ mailbox }) => {
+    const { message } = await receiveCancellation(mailbox);
+
+    expect(message.subject).toBe(`Ride cancelled: ${FIRST_LINE} ${HEADER_LINE}`);
+  });
+
+  test('adds no recipient', async ({ mailbox }) => {
+    const { rider, message } = await receiveCancellation(mailbox);
+
+    expect(message.recipients).toEqual([rider.email]);
+  });
+
+  test('is text in both bodies', async ({ page, mailbox }) => {
+    const { message } = await receiveCancellation(mailbox);
+
+    await page.setContent(message.html);
+
+    await expect(page.getByRole('heading')).toHaveText(
+      `Ride cancelled: ${FIRST_LINE} ${HEADER_LINE}`,
+    );
+    await expect(page.locator('script')).toHaveCount(0);
+    expect(message.text).toContain(`${FIRST_LINE}\n${HEADER_LINE}`);
+  });
 });
