@@ -16,7 +16,7 @@ test('legal documents and account deletion', async ({ page, openApp }) => {
 
   await page.getByRole('button', { name: 'Terms' }).click();
   await expect(page.getByRole('heading', { name: 'Your account' })).toBeVisible();
-  await captureScreen(page, 'account/terms');
+  await captureVariants(page, 'account/terms');
   await goBack(page);
 
   await page.getByRole('button', { name: 'Delete account' }).click();

@@ -1,12 +1,17 @@
+import { leaveRide } from '../../functions/src/participation/leaveRide.js';
 import { addGarage, AFRICA_TWIN, openMe, pressButton } from '../support/browser/garage.js';
 import {
+  addParticipation,
+  addRide,
   addRider,
   addSampleData,
   captureScreen,
   captureVariants,
+  dependencies,
   expect,
   test,
 } from '../support/browser/index.js';
+import { denyQueries, FIRESTORE_REQUESTS } from '../support/browser/riders.js';
 
 const FULL_LENGTH_VIEWPORT = { width: 390, height: 2100 };
 
@@ -66,14 +71,39 @@ test('Me with one motorcycle and the longest name', async ({ page, openApp }) =>
 test('Me while loading, and offline with nothing stored', async ({ page, context, openApp }) => {
   await openApp(await addRider());
   await expect(page.getByText('No rides nearby')).toBeVisible();
-  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await page.route(FIRESTORE_REQUESTS, () => {});
   await openMe(page);
   await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
   await captureScreen(page, 'me/me-loading');
 
   await context.setOffline(true);
-  await expect(page.getByText('Not saved on this phone yet').first()).toBeVisible();
+  await expect(
+    page.getByText('Not saved on this phone yet').filter({ visible: true }).first(),
+  ).toBeVisible();
   await captureScreen(page, 'me/me-offline');
+});
+
+test('Me with sections that fail to load', async ({ page, openApp }) => {
+  await openApp(await addRider());
+  await expect(page.getByText('No rides nearby')).toBeVisible();
+  await denyQueries(page);
+  await openMe(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(page.getByText("This didn't load").first()).toBeVisible();
+  await captureScreen(page, 'me/me-error');
+});
+
+test('Upcoming rides after leaving the last one', async ({ page, openApp }) => {
+  const [rider, organiser] = await Promise.all([addRider(), addRider()]);
+  const ride = await addRide(organiser);
+  await addParticipation(ride, rider);
+  await openApp(rider);
+  await openMe(page);
+  await openScreen(page, 'See all: Upcoming rides', 'Upcoming rides');
+
+  await leaveRide(dependencies, { profileId: rider.id }, { rideId: ride.id });
+  await expect(page.getByRole('button', { name: 'Find a ride' })).toBeVisible();
+  await captureScreen(page, 'me/joined-rides-empty');
 });
 
 test('Settings', async ({ page, openApp }) => {

@@ -8,6 +8,7 @@ import {
   test,
 } from '../support/browser/index.js';
 import {
+  denyQueries,
   FIRESTORE_REQUESTS,
   getRiderRow,
   goBack,
@@ -72,6 +73,15 @@ test('rider list of a newcomer', async ({ page, context, openApp }) => {
   await context.setOffline(true);
   await expect(page.getByRole('heading', { name: 'Not saved on this phone yet' })).toBeVisible();
   await captureScreen(page, 'riders/offline-empty');
+});
+
+test('rider list that fails to load', async ({ page, openApp }) => {
+  await openApp(await addRider());
+  await expect(page.getByText('No rides nearby')).toBeVisible();
+  await denyQueries(page);
+  await openRidersTab(page);
+  await expect(page.getByRole('heading', { name: "This didn't load" })).toBeVisible();
+  await captureScreen(page, 'riders/error');
 });
 
 test('rider profile', async ({ page, openApp }) => {

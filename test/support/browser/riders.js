@@ -4,6 +4,15 @@ import { ports } from '../../../scripts/common/environment.js';
 
 export const FIRESTORE_REQUESTS = '**/google.firestore.v1.Firestore/**';
 
+/** Makes the rules deny each later query, by directing it to a collection that they do not name. */
+export function denyQueries(page) {
+  return page.route(FIRESTORE_REQUESTS, (route) => {
+    const field = encodeURIComponent('"collectionId":"');
+    const postData = route.request().postData()?.replaceAll(field, `${field}unknown-`);
+    return route.continue({ postData });
+  });
+}
+
 /** Returns the emulator's address of what Hosting serves as `/legal/<documentId>`. */
 export function getLegalPageUrl(documentId) {
   return `http://${LOOPBACK_HOST}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/legalPage/legal/${documentId}`;
