@@ -7,6 +7,7 @@ import {
   renderScreen,
   setOffline,
 } from '../../../test/support/screen/index.js';
+import { pressButtonTwice } from '../../../test/support/screen/rides.js';
 import { ApiError } from '../../services/firebase/apiError.js';
 import { BlockedRidersScreen } from './BlockedRidersScreen.js';
 import { FollowsScreen } from './FollowsScreen.js';
@@ -58,6 +59,14 @@ describe('Rider profile', () => {
     await renderProfile();
 
     await pressButton('Follow');
+
+    expect(await findButton('Following')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Follow does not unfollow', async () => {
+    await renderProfile();
+
+    await pressButtonTwice(/^Follow/, 200);
 
     expect(await findButton('Following')).toBeOnTheScreen();
   });
