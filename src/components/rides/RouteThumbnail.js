@@ -1,13 +1,13 @@
+import { projectRoute } from '@rafaga/domain';
 import { View } from 'react-native';
 import { Circle, Path, Polyline, Svg } from 'react-native-svg';
 import { useTheme } from '../../hooks/common/useTheme.js';
-import { projectRoute } from '../../utils/projectRoute.js';
 
-const VIEW_BOX = { size: 84, margin: 16 };
+const VIEW_BOX = { width: 84, height: 84, margin: 16 };
 const GRID_PATH = 'M21 0v84M42 0v84M63 0v84M0 21h84M0 42h84M0 63h84';
 
 /** A decorative sketch of a route. The first of `points` is the start. */
-export function RouteThumbnail({ points, size = VIEW_BOX.size }) {
+export function RouteThumbnail({ points, size = VIEW_BOX.width }) {
   const { colors } = useTheme();
   const projectedPoints = projectRoute(points, VIEW_BOX);
   const [start, ...stops] = projectedPoints;
@@ -21,7 +21,7 @@ export function RouteThumbnail({ points, size = VIEW_BOX.size }) {
 
   return (
     <View aria-hidden style={frameStyle}>
-      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX.size} ${VIEW_BOX.size}`}>
+      <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}>
         <Path d={GRID_PATH} stroke={colors.primary} strokeOpacity={0.1} />
         <Polyline
           points={projectedPoints.map(({ x, y }) => `${x},${y}`).join(' ')}

@@ -1,6 +1,6 @@
 import { projectRoute } from './projectRoute.js';
 
-const SQUARE = { size: 80, margin: 10 };
+const SQUARE = { width: 80, height: 80, margin: 10 };
 
 test('centres a route with no stops', () => {
   expect(projectRoute([{ lat: 37, lng: -5 }], SQUARE)).toEqual([{ x: 40, y: 40 }]);
