@@ -16,12 +16,13 @@ function getMeridianDistanceKm(origin, lng, latRange) {
   return getDistanceKm(origin, { lat: clampToRange(nearestLat, latRange), lng });
 }
 
-/** Returns the distance from `origin` to the nearest point of `cell`, 0 when it is inside. */
-function getCellDistanceKm(origin, cell) {
+/** Returns a lower bound, tight to `TOLERANCE_KM`, on the distance from `origin` to `cell`. */
+export function getCellDistanceKm(origin, cell) {
   const bounds = getCellBounds(cell);
   const [west, east] = bounds.lng;
   const meridians = origin.lng >= west && origin.lng <= east ? [origin.lng] : [west, east];
-  return Math.min(...meridians.map((lng) => getMeridianDistanceKm(origin, lng, bounds.lat)));
+  const distancesKm = meridians.map((lng) => getMeridianDistanceKm(origin, lng, bounds.lat));
+  return Math.min(...distancesKm) - TOLERANCE_KM;
 }
 
 /** Finer cells read fewer documents outside the circle, but need more queries. */
@@ -31,20 +32,16 @@ function getCellPrecision(radiusKm) {
 }
 
 /**
- * Returns disjoint geohash cells that, together with `excludedCells`, cover the circle.
- * A cell that contains an excluded cell is replaced by its children, so precisions can differ.
+ * Splits those of `cells` that touch `circle` (`{ origin, radiusKm }`) down to the precision at
+ * which they are queried, and further while `isTooCoarse(cell)`. The result covers the same area.
  */
-export function getCoveringCells(origin, radiusKm, excludedCells = []) {
-  const precision = getCellPrecision(radiusKm);
+export function splitCells(cells, circle, isTooCoarse) {
+  const shouldSplit = (cell) =>
+    cell.length < MAX_CELL_PRECISION &&
+    getCellDistanceKm(circle.origin, cell) <= circle.radiusKm &&
+    (cell.length < getCellPrecision(circle.radiusKm) || isTooCoarse(cell));
 
-  function coverCell(cell) {
-    const excludedDescendants = excludedCells.filter((excluded) => excluded.startsWith(cell));
-    if (excludedDescendants.includes(cell)) return [];
-    if (cell.length >= precision && excludedDescendants.length === 0) return [cell];
-    return getChildCells(cell)
-      .filter((child) => getCellDistanceKm(origin, child) <= radiusKm + TOLERANCE_KM)
-      .flatMap(coverCell);
-  }
-
-  return coverCell('');
+  return cells.flatMap((cell) =>
+    shouldSplit(cell) ? splitCells(getChildCells(cell), circle, isTooCoarse) : [cell],
+  );
 }

@@ -1,8 +1,7 @@
 import fc from 'fast-check';
-import { getCoveringCells } from './cellCover.js';
+import { getCellDistanceKm, splitCells } from './cellCover.js';
 import { getDistanceKm, KM_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE } from './distance.js';
 import { getGeohashFields } from './geohash.js';
-import { getNextRadiusStep } from './radiusSteps.js';
 
 const SEVILLA = { lat: 37.3886, lng: -5.9953 };
 
@@ -11,13 +10,10 @@ const createDegrees = (max) =>
 const anyOrigin = fc.record({ lat: createDegrees(75), lng: createDegrees(180) });
 const anyRadiusKm = fc.integer({ min: 5, max: 300 });
 
-function coverInSteps(origin, radiusKm) {
-  const cells = [];
-  for (let stepKm = 0; stepKm < radiusKm;) {
-    stepKm = getNextRadiusStep(stepKm, radiusKm);
-    cells.push(...getCoveringCells(origin, stepKm, cells));
-  }
-  return cells;
+function listTouchingCells(origin, radiusKm, isTooCoarse = () => false) {
+  return splitCells([''], { origin, radiusKm }, isTooCoarse).filter(
+    (cell) => getCellDistanceKm(origin, cell) <= radiusKm,
+  );
 }
 
 /** Returns the points of a 31 × 31 grid around `origin` that lie in the circle. */
@@ -36,14 +32,14 @@ function listPointsInCircle(origin, radiusKm) {
 }
 
 function listMiscoveredPoints(origin, radiusKm) {
-  const cells = coverInSteps(origin, radiusKm);
+  const cells = listTouchingCells(origin, radiusKm);
   return listPointsInCircle(origin, radiusKm).filter((point) => {
     const { geohash5 } = getGeohashFields(point);
     return cells.filter((cell) => geohash5.startsWith(cell)).length !== 1;
   });
 }
 
-test('the steps cover every point of a circle with exactly one cell', () => {
+test('every point of a circle is in exactly one cell that touches it', () => {
   const property = fc.property(anyOrigin, anyRadiusKm, (origin, radiusKm) => {
     expect(listMiscoveredPoints(origin, radiusKm)).toEqual([]);
   });
@@ -57,11 +53,21 @@ test.each([
   expect(listMiscoveredPoints(origin, 120)).toEqual([]);
 });
 
-test('uses only the precisions that documents store', () => {
-  const precisions = new Set(coverInSteps(SEVILLA, 300).map((cell) => cell.length));
-  expect(precisions).toEqual(new Set([3, 4, 5]));
+test.each([
+  { radiusKm: 10, expected: 5 },
+  { radiusKm: 100, expected: 4 },
+  { radiusKm: 300, expected: 3 },
+])('splits a circle of $radiusKm km into $expected-character cells', ({ radiusKm, expected }) => {
+  const precisions = new Set(listTouchingCells(SEVILLA, radiusKm).map((cell) => cell.length));
+  expect(precisions).toEqual(new Set([expected]));
 });
 
-test('returns no cell when the circle is already covered', () => {
-  expect(getCoveringCells(SEVILLA, 50, getCoveringCells(SEVILLA, 50))).toEqual([]);
+test('splits a cell that is too coarse down to 5 characters and no further', () => {
+  const { geohash5 } = getGeohashFields(SEVILLA);
+  const isTooCoarse = (cell) => geohash5.startsWith(cell);
+  expect(listTouchingCells(SEVILLA, 300, isTooCoarse)).toContain(geohash5);
+});
+
+test('keeps a cell outside the circle whole', () => {
+  expect(splitCells(['u'], { origin: SEVILLA, radiusKm: 50 }, () => true)).toEqual(['u']);
 });

@@ -30,8 +30,12 @@ export function getCellBounds(cell) {
   return bounds;
 }
 
+export function getCellCenter(cell) {
+  const { lat, lng } = getCellBounds(cell);
+  return { lat: (lat[0] + lat[1]) / 2, lng: (lng[0] + lng[1]) / 2 };
+}
+
 /** Returns the centre of the 5-character cell (about 4 × 5 km) that contains `point`. */
 export function getApproximatePoint(point) {
-  const { lat, lng } = getCellBounds(getGeohashFields(point).geohash5);
-  return { lat: (lat[0] + lat[1]) / 2, lng: (lng[0] + lng[1]) / 2 };
+  return getCellCenter(getGeohashFields(point).geohash5);
 }

@@ -1,6 +1,6 @@
 import { filterRides, getStartsAtRange, SEARCH_RADIUS_KM } from '@rafaga/domain';
 import { where } from 'firebase/firestore';
-import { createStepCursor, loadRadiusSteps } from './loadRadiusSteps.js';
+import { createCursor, loadNearestPage } from './loadNearestPage.js';
 
 function createRideSearch({ origin, radiusKm, windowId, tags, now }) {
   const { min, max } = getStartsAtRange(windowId, now);
@@ -16,7 +16,7 @@ function createRideSearch({ origin, radiusKm, windowId, tags, now }) {
 /** Returns `{ rides, nextCursor }`: the next nearest listed rides, each with `distanceKm`. */
 export async function fetchRidePage(client, { cursor, ...criteria }) {
   const search = createRideSearch(criteria);
-  const page = await loadRadiusSteps(client, search, cursor ?? createStepCursor());
+  const page = await loadNearestPage(client, search, cursor ?? createCursor());
   return { rides: page.results, nextCursor: page.nextCursor };
 }
 
@@ -31,10 +31,10 @@ export async function fetchNearestRide(
     ride.distanceKm > radiusKm && ride.status !== 'cancelled' && !excludedIds.has(ride.organiserId);
   const selectMatches = (rides) => search.selectMatches(rides).filter(isSuggestable);
 
-  const { results } = await loadRadiusSteps(
+  const { results } = await loadNearestPage(
     client,
     { ...search, selectMatches, minResultCount: 1 },
-    createStepCursor({ loadedRadiusKm: radiusKm }),
+    createCursor(radiusKm),
   );
   return results[0] ?? null;
 }

@@ -1,14 +1,6 @@
-import { getDistanceKm, getGeohashFields, SEARCH_RADIUS_KM } from '@rafaga/domain';
-import {
-  collection,
-  documentId,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
-import { createStepCursor, loadRadiusSteps, PAGE_SIZE } from './loadRadiusSteps.js';
+import { getDistanceKm, SEARCH_RADIUS_KM } from '@rafaga/domain';
+import { collection, limit, query, where } from 'firebase/firestore';
+import { createCursor, loadNearestPage } from './loadNearestPage.js';
 
 const NATIONWIDE_LIMIT = 50;
 
@@ -42,59 +34,21 @@ function createRiderSearch({ origin, radiusKm, ...criteria }) {
     collectionName: 'profiles',
     origin,
     radiusKm: searchRadiusKm,
+    isSnappedToCells: true,
     filters: buildFilters(criteria),
     selectMatches: (profiles) =>
       sortByDistance(profiles, origin).filter(({ distanceKm }) => distanceKm <= searchRadiusKm),
   };
 }
 
-function readProfiles(client, search, ...constraints) {
-  const profiles = collection(client.db, search.collectionName);
-  return client.readRecords(query(profiles, ...search.filters, ...constraints));
-}
-
-/**
- * Riders in one cell share one point, so the origin's cell, which in a city holds hundreds, is
- * paged by id (`lastRiderId`). The radius steps (`stepCursor`) begin when it is exhausted.
- */
-async function loadNearbyRiders(client, search, { lastRiderId, stepCursor }) {
-  if (stepCursor) {
-    const { results, nextCursor } = await loadRadiusSteps(client, search, stepCursor);
-    return { riders: results, nextPosition: nextCursor && { stepCursor: nextCursor } };
-  }
-
-  const originCell = getGeohashFields(search.origin).geohash5;
-  const profiles = await readProfiles(
-    client,
-    search,
-    where('geohash5', '==', originCell),
-    orderBy(documentId()),
-    ...(lastRiderId ? [startAfter(lastRiderId)] : []),
-    limit(PAGE_SIZE),
+/** Returns `{ riders, isComplete }`: up to `NATIONWIDE_LIMIT` matches at any distance, sorted. */
+async function readNationwideRiders(client, { collectionName, filters, origin }) {
+  const profiles = await client.readRecords(
+    query(collection(client.db, collectionName), ...filters, limit(NATIONWIDE_LIMIT)),
   );
-  const cellRiders = search.selectMatches(profiles);
-  if (profiles.length === PAGE_SIZE) {
-    return { riders: cellRiders, nextPosition: { lastRiderId: profiles.at(-1).id } };
-  }
-
-  const { riders, nextPosition } = await loadNearbyRiders(
-    client,
-    { ...search, minResultCount: PAGE_SIZE - cellRiders.length },
-    { stepCursor: createStepCursor({ loadedCells: [originCell] }) },
-  );
-  return { riders: [...cellRiders, ...riders], nextPosition };
-}
-
-/** `distantRiders` is null when the search has a radius; otherwise it ends the last page. */
-async function loadRiderPage(client, search, { position, distantRiders }) {
-  const { riders, nextPosition } = await loadNearbyRiders(client, search, position);
-  if (nextPosition) {
-    return { riders, nextCursor: { position: nextPosition, distantRiders }, isTruncated: false };
-  }
   return {
-    riders: [...riders, ...(distantRiders ?? [])],
-    nextCursor: null,
-    isTruncated: distantRiders !== null,
+    riders: sortByDistance(profiles, origin),
+    isComplete: profiles.length < NATIONWIDE_LIMIT,
   };
 }
 
@@ -105,15 +59,18 @@ async function loadRiderPage(client, search, { position, distantRiders }) {
  */
 export async function fetchRiderPage(client, { cursor, ...criteria }) {
   const search = createRiderSearch(criteria);
-  if (cursor) return loadRiderPage(client, search, cursor);
-  if (criteria.radiusKm)
-    return loadRiderPage(client, search, { position: {}, distantRiders: null });
+  const isNationwide = !criteria.radiusKm;
 
   // Most names have few matches, which this one query returns in full.
-  const profiles = await readProfiles(client, search, limit(NATIONWIDE_LIMIT));
-  const riders = sortByDistance(profiles, search.origin);
-  if (profiles.length < NATIONWIDE_LIMIT) return { riders, nextCursor: null, isTruncated: false };
+  const firstResponse = isNationwide && !cursor ? await readNationwideRiders(client, search) : null;
+  if (firstResponse?.isComplete) {
+    return { riders: firstResponse.riders, nextCursor: null, isTruncated: false };
+  }
 
+  const { results, nextCursor } = await loadNearestPage(client, search, cursor ?? createCursor());
+  if (nextCursor || !isNationwide) return { riders: results, nextCursor, isTruncated: false };
+
+  const { riders } = firstResponse ?? (await readNationwideRiders(client, search));
   const distantRiders = riders.filter(({ distanceKm }) => distanceKm > search.radiusKm);
-  return loadRiderPage(client, search, { position: {}, distantRiders });
+  return { riders: [...results, ...distantRiders], nextCursor: null, isTruncated: true };
 }
