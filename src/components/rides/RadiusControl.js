@@ -35,7 +35,8 @@ export function RadiusControl() {
         </Text>
       </View>
       <Slider
-        aria-label={t('radius.title')}
+        // React Native does not translate `aria-label` for a library's native view.
+        accessibilityLabel={t('radius.title')}
         aria-valuemin={SEARCH_RADIUS_KM.min}
         aria-valuemax={SEARCH_RADIUS_KM.max}
         aria-valuenow={radiusKm}
@@ -44,7 +45,9 @@ export function RadiusControl() {
         step={RADIUS_STEP_KM}
         value={radiusKm}
         tapToSeek
-        onValueChange={setDraggedKm}
+        onSlidingStart={setDraggedKm}
+        // A screen reader changes the value without starting or completing a drag.
+        onValueChange={draggedKm === null ? saveRadius : setDraggedKm}
         onSlidingComplete={saveRadius}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.outline}

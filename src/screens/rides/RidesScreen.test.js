@@ -1,12 +1,13 @@
 import { DAY_MS, HOUR_MS } from '@rafaga/domain';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { buildListedRide, pressButton, renderRides } from '../../../test/support/screen/rides.js';
+import { buildListedRide, renderRides } from '../../../test/support/screen/rides.js';
 import {
   buildParticipation,
   buildProfile,
   createSubscription,
   flushUpdates,
   getPointNorthOf,
+  pressButton,
   setOffline,
   SEVILLA,
 } from '../../../test/support/screen/index.js';
@@ -137,6 +138,7 @@ describe('origin', () => {
     await pressButton(/^From a locality/);
     api.nearby.fetchRidePage.mockClear();
 
+    fireEvent(screen.getByLabelText('Radius'), 'slidingStart', 50);
     fireEvent(screen.getByLabelText('Radius'), 'valueChange', 60);
     fireEvent(screen.getByLabelText('Radius'), 'slidingComplete', 85);
     await flushUpdates();
@@ -144,6 +146,16 @@ describe('origin', () => {
     expect(api.nearby.fetchRidePage.mock.calls).toEqual([
       [expect.objectContaining({ radiusKm: 85 })],
     ]);
+  });
+
+  test('searches with a radius that a screen reader sets without a drag', async () => {
+    const { api } = await renderRides([ride]);
+    await pressButton(/^From a locality/);
+
+    fireEvent(screen.getByLabelText('Radius'), 'valueChange', 60);
+    await flushUpdates();
+
+    expect(getLastCriteria(api).radiusKm).toBe(60);
   });
 });
 
@@ -176,7 +188,7 @@ describe('offline', () => {
     await setOffline(true);
 
     expect(screen.queryByText('No rides nearby')).toBeNull();
-    expect(screen.getByText('Not saved on this phone yet')).toBeVisible();
+    expect(screen.getByText('Searching needs a connection')).toBeVisible();
   });
 
   test('filters with no cached result show the last list with a note', async () => {
