@@ -1,18 +1,16 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/layout.js';
-import { useStyles } from '../../hooks/common/useStyles.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Touchable } from '../common/Touchable.js';
-import { StopMarker } from '../map/StopMarker.js';
+import { StopConnector } from '../map/StopConnector.js';
 
 /** One point of the form's route. `order` 0 is the start. */
 export function RoutePointRow({ order, label, isLast, onPress }) {
   const { t } = useTranslation('organiser');
-  const styles = useStyles(createStyles);
   const isStart = order === 0;
   return (
     <Touchable
@@ -21,11 +19,7 @@ export function RoutePointRow({ order, label, isLast, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.track}>
-        <View style={[styles.segment, !isStart && styles.line]} />
-        <StopMarker order={order} />
-        <View style={[styles.segment, !isLast && styles.line]} />
-      </View>
+      <StopConnector order={order} isLast={isLast} />
       <Text variant="bodyStrong" style={styles.label}>
         {label}
       </Text>
@@ -34,15 +28,12 @@ export function RoutePointRow({ order, label, isLast, onPress }) {
   );
 }
 
-const createStyles = (colors) => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
   },
-  track: { alignSelf: 'stretch', alignItems: 'center' },
-  segment: { flex: 1, width: 2 },
-  line: { backgroundColor: colors.border },
   label: { flex: 1, paddingVertical: SPACING.xs },
 });

@@ -3,12 +3,13 @@ import { act, screen } from '@testing-library/react-native';
 import {
   createSubscription,
   getPointNorthOf,
+  pressButton,
   renderScreen,
   setOffline,
   SEVILLA,
 } from '../../../test/support/screen/index.js';
 import { marcos, me, renderDetail, rocio } from '../../../test/support/screen/rideDetail.js';
-import { pressButton, pressButtonTwice } from '../../../test/support/screen/rides.js';
+import { pressButtonTwice } from '../../../test/support/screen/rides.js';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../hooks/rides/useDoubleTapGuard.js';
 import { RideDetailScreen } from './RideDetailScreen.js';
 
@@ -43,6 +44,12 @@ describe('content', () => {
     await pressButton('Directions');
 
     expect(services.system.directions).toEqual([SEVILLA]);
+  });
+
+  test('a cancelled ride offers no directions', async () => {
+    await renderDetail({ status: 'cancelled', cancelReason: 'organiser' });
+
+    expect(screen.queryByRole('button', { name: 'Directions' })).toBeNull();
   });
 
   test('follows the live count', async () => {

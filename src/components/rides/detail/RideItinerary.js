@@ -1,26 +1,20 @@
 import { getDistanceKm } from '@rafaga/domain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/layout.js';
 import { useFormat } from '../../../hooks/common/useFormat.js';
 import { useServices } from '../../../hooks/common/useServices.js';
-import { useStyles } from '../../../hooks/common/useStyles.js';
 import { useRideStops } from '../../../hooks/rides/useRideStops.js';
 import { showToast } from '../../../store/toastStore.js';
 import { Text } from '../../common/Text.js';
 import { TextButton } from '../../common/TextButton.js';
-import { StopMarker } from '../../map/StopMarker.js';
+import { StopConnector } from '../../map/StopConnector.js';
 
 function ItineraryRow({ order, isLast, label, trailing }) {
-  const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
-      <View style={styles.rail}>
-        <View style={[styles.line, order > 0 && styles.visibleLine]} />
-        <StopMarker order={order} />
-        <View style={[styles.line, !isLast && styles.visibleLine]} />
-      </View>
+      <StopConnector order={order} isLast={isLast} />
       <Text variant="bodyStrong" style={styles.label}>
         {label}
       </Text>
@@ -58,7 +52,9 @@ export function RideItinerary({ ride }) {
         isLast={stopPoints.length === 0}
         label={ride.startLabel}
         trailing={
-          <TextButton icon={Navigation} label={t('detail.directions')} onPress={openDirections} />
+          ride.status !== 'cancelled' && (
+            <TextButton icon={Navigation} label={t('detail.directions')} onPress={openDirections} />
+          )
         }
       />
       {stopPoints.map((point, index) => (
@@ -78,10 +74,7 @@ export function RideItinerary({ ride }) {
   );
 }
 
-const createStyles = (colors) => ({
+const styles = StyleSheet.create({
   row: { minHeight: 36, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  rail: { alignSelf: 'stretch', alignItems: 'center' },
-  line: { flex: 1, width: 2 },
-  visibleLine: { backgroundColor: colors.border },
   label: { flex: 1, paddingVertical: SPACING.xs },
 });
