@@ -16,6 +16,8 @@ import { Touchable } from '../common/Touchable.js';
 import { LiveBanner } from '../ride-day/LiveBanner.js';
 import { RideCard } from './RideCard.js';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function NextRide({ ride, onPress }) {
   const { t } = useTranslation('rides');
   const styles = useStyles(createStyles);
@@ -31,7 +33,7 @@ function NextRide({ ride, onPress }) {
       <Icon icon={CalendarCheck} color="onPrimaryContainer" size={22} />
       <View style={styles.texts}>
         <Text variant="caption" color="onPrimaryContainer">
-          {`${t('nextRide')} · ${dateTime}`}
+          {`${t('nextRide')} · ${dateTime.replace(/ /g, NO_BREAK_SPACE)}`}
         </Text>
         <Text variant="bodyStrong" numberOfLines={1}>
           {ride.title}

@@ -2,6 +2,7 @@ import { SEARCH_RADIUS_KM } from '@rafaga/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat.js';
+import { useIsShortScreen } from '../../hooks/common/useIsShortScreen.js';
 import { useNearestRide } from '../../hooks/rides/useNearestRide.js';
 import { setRideFilters } from '../../store/rideFilterStore.js';
 import { getWidenedRadius } from '../../utils/searchRadius.js';
@@ -15,6 +16,7 @@ export function NoRidesNearby({ criteria, isCompact = false }) {
   const { t } = useTranslation('rides');
   const format = useFormat();
   const navigation = useNavigation();
+  const isShortScreen = useIsShortScreen();
   const { data: nearestRide } = useNearestRide(criteria);
   const { radiusKm, windowId, tags } = criteria;
   const canWiden = radiusKm < SEARCH_RADIUS_KM.max;
@@ -29,7 +31,7 @@ export function NoRidesNearby({ criteria, isCompact = false }) {
 
   return (
     <EmptyState
-      illustration={isCompact ? null : EmptyRidesIllustration}
+      illustration={isCompact || isShortScreen ? null : EmptyRidesIllustration}
       title={t('empty.title')}
       message={message}
     >
