@@ -86,6 +86,43 @@ test('picking a point', async ({ page, openApp }) => {
   await captureScreen(page, 'organiser/picker-denied');
 });
 
+test('picking the garage', async ({ page, openApp }) => {
+  await openApp(await addRider(MALAGA_HOME));
+  await page.getByRole('button', { name: /^From a locality/ }).click();
+  await getButton(page, 'Set my garage').click();
+  await page.getByRole('button', { name: /Pick it on the map/ }).click();
+  await expect(getButton(page, 'Use this point')).toBeVisible();
+  await captureVariants(page, 'organiser/picker-garage');
+});
+
+test('a ride created offline', async ({ page, context, openApp }) => {
+  await openApp(await addRider(MALAGA_HOME));
+  await fillRideForm(page, { title: TITLE, start: START, stops: STOPS });
+  await context.setOffline(true);
+  await getButton(page, 'Publish ride').click();
+  await expect(page.getByText('Not published yet')).toBeVisible();
+  await expect(page.getByText(/^Saved\./)).toBeHidden();
+  await captureScreen(page, 'organiser/pending-detail');
+
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, `Pending: ${TITLE}`)).toBeVisible();
+  await captureScreen(page, 'organiser/pending-list');
+});
+
+test('the form while its stops load', async ({ page, openApp }) => {
+  const organiser = await addRider(MALAGA_HOME);
+  // The stops of a cancelled ride are not prefetched.
+  const cancellation = { status: 'cancelled', cancelledAt: Date.now(), cancelReason: 'organiser' };
+  await addRide(organiser, { ...RIDE_FIELDS, ...cancellation });
+  await openApp(organiser);
+  await expect(page.getByText(TITLE)).toBeVisible();
+  await page.route('**/google.firestore.v1.Firestore/**', () => {});
+  await page.getByText(TITLE).click();
+  await chooseRideMenuItem(page, 'Repeat ride');
+  await expect(page.getByRole('heading', { name: 'Repeat ride' })).toBeVisible();
+  await captureScreen(page, 'organiser/form-loading');
+});
+
 test('editing and cancelling a ride', async ({ page, context, openApp }) => {
   const organiser = await addRider({
     ...MALAGA_HOME,
@@ -138,4 +175,15 @@ test('the ride link page', async ({ page }) => {
     await expect(page.getByRole('link', { name: 'Open in Ráfaga' })).toBeVisible();
     await captureScreen(page, `organiser/${name}`);
   }
+});
+
+test.describe('on a small Spanish phone in the dark theme', () => {
+  test.use({ locale: 'es-ES', colorScheme: 'dark', viewport: { width: 320, height: 568 } });
+
+  test('the ride link page with the longest title', async ({ page }) => {
+    const ride = await addRide(await addRider(), { ...RIDE_FIELDS, title: LONGEST_TEXT });
+    await page.goto(getRidePageUrl(ride.id));
+    await expect(page.getByRole('link', { name: 'Abrir en Ráfaga' })).toBeVisible();
+    await captureScreen(page, 'organiser/link-page.320');
+  });
 });

@@ -5,13 +5,14 @@ import {
   addSampleData,
   captureScreen,
   captureVariants,
+  db,
   expect,
   getPointNorthOf,
   relaunchApp,
   SEVILLA,
   test,
+  waitUntilStored,
 } from '../support/browser/index.js';
-import { waitUntilStored } from '../support/browser/rides.js';
 
 const STATUS_SCENARIOS = [
   { name: 'full', rideId: 'mijas-4', text: 'No places left' },
@@ -73,6 +74,17 @@ test('longest text', async ({ page, openApp }) => {
   await page.getByText(ride.title).click();
   await expect(page.getByText('48 places left')).toBeVisible();
   await captureVariants(page, 'rides/detail-longest');
+});
+
+test('a blocked organiser', async ({ page, openApp }) => {
+  const [rider, organiser] = await Promise.all([addRider(), addRider()]);
+  const ride = await addRide(organiser);
+  await db
+    .doc(`blocks/${organiser.id}_${rider.id}`)
+    .set({ blockerId: organiser.id, blockedId: rider.id, createdAt: new Date() });
+  await openApp(rider, { path: `/ride/${ride.id}` });
+  await expect(page.getByText(/because of a block/)).toBeVisible();
+  await captureScreen(page, 'rides/detail-blocked');
 });
 
 test('loading and offline with nothing cached', async ({ page, context, openApp }) => {

@@ -58,7 +58,7 @@ test('empty, with the garage and location unavailable', async ({ page, context, 
   await page.getByRole('button', { name: 'Show list' }).click();
 
   await context.setOffline(true);
-  await expect(page.getByText('Not saved on this phone yet')).toBeVisible();
+  await expect(page.getByText('Searching needs a connection')).toBeVisible();
   await captureScreen(page, 'rides/offline-empty');
 });
 
@@ -69,6 +69,23 @@ test('loading', async ({ page, openApp }) => {
   await page.getByRole('radio', { name: 'All' }).click();
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'rides/loading');
+});
+
+test('error', async ({ page, consoleErrors, openApp }) => {
+  consoleErrors.allow(/server-error/);
+  await openApp(await addRider());
+  await expect(page.getByText('No rides nearby')).toBeVisible();
+  // The emulator refuses a query whose `IN` filter has no operator.
+  await page.route(FIRESTORE_REQUESTS, (route) => {
+    const postData = route
+      .request()
+      .postData()
+      ?.replaceAll('%22IN%22', '%22OPERATOR_UNSPECIFIED%22');
+    return route.continue({ postData });
+  });
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await captureScreen(page, 'rides/error');
 });
 
 test('coincident pins', async ({ page, openApp }) => {
