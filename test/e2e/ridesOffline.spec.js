@@ -7,12 +7,9 @@ import {
   relaunchApp,
   SEVILLA,
   test,
-} from '../support/browser/index.js';
-import {
-  expectParticipantCount,
-  getCardButton,
   waitUntilStored,
-} from '../support/browser/rides.js';
+} from '../support/browser/index.js';
+import { expectParticipantCount, getCardButton } from '../support/browser/rides.js';
 
 const FIRESTORE_REQUESTS = '**/google.firestore.v1.Firestore/**';
 const JOIN_REQUESTS = '**/joinRide';

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildRide, renderScreen } from '../../../test/support/screen/index.js';
-import { pressButton } from '../../../test/support/screen/rideForm.js';
+import { buildRide, pressButton, renderScreen } from '../../../test/support/screen/index.js';
 import { Button } from '../../components/common/Button.js';
 import { useRemoveParticipant } from './useRemoveParticipant.js';
 import { useRideMenuItems } from './useRideMenuItems.js';

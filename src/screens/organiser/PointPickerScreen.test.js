@@ -1,6 +1,11 @@
 import { getLocalityById } from '@rafaga/domain';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { getPointNorthOf, renderScreen, SEVILLA } from '../../../test/support/screen/index.js';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  getPointNorthOf,
+  pressButton,
+  renderScreen,
+  SEVILLA,
+} from '../../../test/support/screen/index.js';
 import { Button } from '../../components/common/Button.js';
 import { useScreenRequest, useScreenResponse } from '../../hooks/common/useScreenRequest.js';
 import { PointPickerScreen } from './PointPickerScreen.js';
@@ -9,7 +14,6 @@ const NEW_POINT = getPointNorthOf(SEVILLA, 1);
 const RONDA = { lat: 36.7423, lng: -5.1671 };
 const LISBON = { lat: 38.72, lng: -9.14 };
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const pressMap = (point) => fireEvent(screen.getByTestId('map'), 'press', point);
 
 function RondaSearchScreen() {

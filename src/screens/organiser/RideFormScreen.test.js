@@ -3,11 +3,12 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import {
   buildProfile,
   flushUpdates,
+  pressButton,
   renderScreen,
   setOffline,
   SEVILLA,
 } from '../../../test/support/screen/index.js';
-import { pressButton, renderRideForm, STOPS } from '../../../test/support/screen/rideForm.js';
+import { renderRideForm, STOPS } from '../../../test/support/screen/rideForm.js';
 import { Button } from '../../components/common/Button.js';
 import { useScreenResponse } from '../../hooks/common/useScreenRequest.js';
 import { ApiError } from '../../services/firebase/apiError.js';

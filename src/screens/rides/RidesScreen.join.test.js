@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   buildListedRide,
-  pressButton,
   pressButtonTwice,
   renderRides,
 } from '../../../test/support/screen/rides.js';
@@ -10,6 +9,7 @@ import {
   buildProfile,
   flushUpdates,
   getPointNorthOf,
+  pressButton,
   setOffline,
   SEVILLA,
 } from '../../../test/support/screen/index.js';

@@ -13,9 +13,3 @@ export async function expectParticipantCount(ride, expectedCount) {
   }
   await expect.poll(readCounts).toEqual([expectedCount, expectedCount]);
 }
-
-/** Waits until the app has saved `text` on the device, which it does shortly after a change. */
-export async function waitUntilStored(page, text) {
-  const readStorage = () => page.evaluate(() => Object.values(localStorage).join());
-  await expect.poll(readStorage).toContain(text);
-}

@@ -1,17 +1,12 @@
 import { buildStops } from '@rafaga/domain';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { RideFormScreen } from '../../../src/screens/organiser/RideFormScreen.js';
-import { buildRide, createSubscription, flushUpdates, renderScreen } from './index.js';
+import { buildRide, createSubscription, renderScreen } from './index.js';
 
 export const STOPS = [
   { lat: 37.6, lng: -5.82, label: 'Cantillana' },
   { lat: 37.93, lng: -5.76, label: 'Cazalla' },
 ];
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
-}
 
 /** Renders the form of a ride that I organise. `paramName` is `rideId` or `repeatRideId`. */
 export async function renderRideForm(

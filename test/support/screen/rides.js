@@ -1,14 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RidesScreen } from '../../../src/screens/rides/RidesScreen.js';
 import { buildRide, createSubscription, flushUpdates, renderScreen } from './index.js';
 
 export function buildListedRide(fields) {
   return buildRide({ distanceKm: 8, ...fields });
-}
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await flushUpdates();
 }
 
 /** Presses the button that matches `name` twice, `intervalMs` apart on a fake clock. */
