@@ -8,6 +8,7 @@ import { RIDER_LISTS_KEY, useCoRiders } from './useCoRiders.js';
 import { useHomePoint } from './useHomePoint.js';
 import { useRiderPages } from './useRiderPages.js';
 import { RIDER_SEARCHES_KEY, useSearchEviction } from './useSearchEviction.js';
+import { useVisibleRiders } from './useVisibleRiders.js';
 import { withCoRiderStatus } from './withCoRiderStatus.js';
 
 const NEARBY_RIDERS_KEY = [...RIDER_LISTS_KEY, 'nearby'];
@@ -55,7 +56,7 @@ export function useRiderSearch(filters, searchPoint) {
   useSearchEviction(filters);
 
   const hasAllMatches = isSearching && pages.isComplete && !pages.isTruncated;
-  const sections = useMemo(() => {
+  const { known, others } = useMemo(() => {
     const coRiders = coRidersQuery.data ?? [];
     const foundRiders = pages.data ?? [];
     return rankRiders({
@@ -68,5 +69,15 @@ export function useRiderSearch(filters, searchPoint) {
     });
   }, [coRidersQuery.data, pages.data, hasAllMatches, filters, origin, homePoint, blockedIds]);
 
-  return { ...sections, isSearching, radiusKm, pages: withCoRiderStatus(pages, coRidersQuery) };
+  // A search with pages left cannot tell whether a co-rider that it lacks is hidden or further away.
+  const hasPartialMatches = isSearching && pages.data !== undefined && !hasAllMatches;
+  const visibleCoRiders = useVisibleRiders(known, { isEnabled: hasPartialMatches });
+
+  return {
+    known: visibleCoRiders,
+    others,
+    isSearching,
+    radiusKm,
+    pages: withCoRiderStatus(pages, coRidersQuery),
+  };
 }

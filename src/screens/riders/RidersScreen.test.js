@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getPointNorthOf, SEVILLA } from '../../../test/support/records.js';
 import {
   buildMotorcycle,
@@ -108,6 +108,21 @@ test('a truncated search asks for more of the name', async () => {
   await userEvent.paste(screen.getByLabelText('Search by name'), 'da');
 
   expect(await screen.findByText(/Type more of the name/)).toBeOnTheScreen();
+});
+
+test('an incomplete search omits a cached co-rider who is now hidden', async () => {
+  const pablo = { ...paco, id: 'pablo', displayName: 'Pablo Mora' };
+  await renderRiders({
+    coRiders: [paco, pablo],
+    fetchRiderPage: async ({ radiusKm }) => buildPage([], { isTruncated: radiusKm === null }),
+    ridersApi: { fetchVisibleProfileIds: async () => ['pablo'] },
+  });
+
+  await userEvent.paste(screen.getByLabelText('Search by name'), 'pa');
+  await screen.findByText(/Type more of the name/);
+
+  await waitFor(() => expect(screen.queryByText('Paco Ruiz')).not.toBeOnTheScreen());
+  expect(screen.getByText('Pablo Mora')).toBeOnTheScreen();
 });
 
 test('the empty state widens the distance', async () => {

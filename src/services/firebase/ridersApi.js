@@ -89,6 +89,10 @@ export function createRidersApi(client) {
       }));
     },
 
+    async fetchVisibleProfileIds(profileIds) {
+      return (await readVisibleProfiles(profileIds)).map(({ id }) => id);
+    },
+
     /** Returns `{ riders, nextCursor }`, newest first. `kind` is `followers` or `following`. */
     async fetchFollowPage(profileId, { kind, cursor }) {
       const follows = await client.readRecords(
