@@ -1,12 +1,11 @@
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout.js';
 import { useTheme } from '../../hooks/common/useTheme.js';
+import { useIsShortScreen } from '../../hooks/common/useIsShortScreen.js';
 import { ActionBar } from '../common/ActionBar.js';
 import { Icon } from '../common/Icon.js';
 import { Text } from '../common/Text.js';
 import { Halo } from './Halo.js';
-
-const MAX_HALO_SIZE = 184;
 
 const ICON_COLORS = {
   info: { background: 'primary', content: 'onPrimary' },
@@ -19,7 +18,7 @@ const ICON_COLORS = {
 function StepIcon({ icon, tone, isBusy }) {
   const { colors } = useTheme();
   const { background, content } = ICON_COLORS[tone];
-  const size = Math.min(MAX_HALO_SIZE, useWindowDimensions().height * 0.22);
+  const size = useIsShortScreen() ? 84 : 168;
   const circleStyle = { width: size / 2, height: size / 2, backgroundColor: colors[background] };
   return (
     <Halo size={size} color={background} ringOpacity={0.14} isPulsing={isBusy}>
@@ -53,9 +52,11 @@ export function CheckInStep({
           <Text role="heading" variant="heading" align="center">
             {title}
           </Text>
-          <Text color="textSecondary" align="center">
-            {message}
-          </Text>
+          {message ? (
+            <Text color="textSecondary" align="center">
+              {message}
+            </Text>
+          ) : null}
         </View>
         {children}
       </ScrollView>
@@ -68,10 +69,10 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACING.lg,
+    gap: SPACING.md,
     paddingHorizontal: GUTTER,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.lg,
+    paddingBottom: SPACING.md,
   },
   centered: { alignItems: 'center' },
   iconCircle: {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useLatestRef } from '../../hooks/common/useLatestRef.js';
 import { getRefusalMessage } from '../../hooks/ride-day/getRefusalMessage.js';
+import { useIsShortScreen } from '../../hooks/common/useIsShortScreen.js';
 import { Notice } from '../common/Notice.js';
 import { CheckInStep } from './CheckInStep.js';
 import { Viewfinder } from './Viewfinder.js';
@@ -16,6 +17,7 @@ import { Viewfinder } from './Viewfinder.js';
  */
 export function ScannerStep({ rideId, cameraPermission, notice, actions, onProof, onCameraError }) {
   const { t } = useTranslation('rideDay');
+  const isShortScreen = useIsShortScreen();
   const [scanError, setScanError] = useState(null);
   const requestPermissionRef = useLatestRef(cameraPermission.requestPermission);
 
@@ -35,6 +37,12 @@ export function ScannerStep({ rideId, cameraPermission, notice, actions, onProof
     else onProof({ code });
   }
 
+  const currentNotice = scanError ? (
+    <Notice tone="error" icon={CircleAlert} message={scanError} />
+  ) : (
+    notice
+  );
+
   return (
     <CheckInStep
       visual={
@@ -45,10 +53,10 @@ export function ScannerStep({ rideId, cameraPermission, notice, actions, onProof
         />
       }
       title={t('checkIn.scanner.title')}
-      message={t('checkIn.scanner.message')}
+      message={isShortScreen && currentNotice ? null : t('checkIn.scanner.message')}
       actions={actions}
     >
-      {scanError ? <Notice tone="error" icon={CircleAlert} message={scanError} /> : notice}
+      {currentNotice}
     </CheckInStep>
   );
 }

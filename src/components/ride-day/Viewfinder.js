@@ -38,7 +38,7 @@ export function Viewfinder({ isActive, onScan, onError }) {
 const createStyles = (colors) => ({
   viewfinder: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: 140,
     overflow: 'hidden',
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.ink,
