@@ -1,4 +1,4 @@
-import { canShowCheckInCode } from '@rafaga/domain';
+import { canOfferStart, canShowCheckInCode } from '@rafaga/domain';
 import { useProfileId } from '../common/useProfileId.js';
 import { useCheckInState } from './useCheckInState.js';
 
@@ -7,7 +7,7 @@ export function useRideDayActions(ride, participation) {
   const profileId = useProfileId();
   const { status, canRetry, retry } = useCheckInState(ride, participation);
   return {
-    canStart: ride.status === 'scheduled' && ride.organiserId === profileId,
+    canStart: canOfferStart(ride, profileId),
     canShowCode: canShowCheckInCode(ride, profileId),
     canCheckIn: status === 'open',
     canRetryCheckIn: canRetry,

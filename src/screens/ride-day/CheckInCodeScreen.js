@@ -1,4 +1,4 @@
-import { canShowCheckInCode } from '@rafaga/domain';
+import { canOfferStart, canShowCheckInCode } from '@rafaga/domain';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button.js';
@@ -17,7 +17,7 @@ export function CheckInCodeScreen({ navigation, route }) {
   const profileId = useProfileId();
   const rideQuery = useRide(route.params.rideId);
   const ride = rideQuery.data;
-  const canStart = ride?.status === 'scheduled' && ride.organiserId === profileId;
+  const canStart = ride && canOfferStart(ride, profileId);
 
   return (
     <ScrollScreen

@@ -36,6 +36,11 @@ export function findCheckInStatusRefusal(ride) {
   return ride.status === 'started' ? null : { reason: REASON_BY_STATUS[ride.status] };
 }
 
+/** Start ride is offered at any time and distance, so that its refusal can name the cause. */
+export function canOfferStart(ride, profileId) {
+  return ride.status === 'scheduled' && ride.organiserId === profileId;
+}
+
 /** Offline the start cannot be observed, so Check in is offered from when starting opens. */
 export function canOfferCheckIn(ride, participation, { isOffline, now }) {
   if (!participation || participation.checkedInAt !== null) return false;
