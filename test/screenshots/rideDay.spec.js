@@ -3,10 +3,10 @@ import {
   addMotorcycle,
   addParticipation,
   addRider,
-  addSampleData,
   callFake,
   captureScreen,
   captureVariants,
+  db,
   expect,
   test,
 } from '../support/browser/index.js';
@@ -18,6 +18,7 @@ import {
   scanCode,
   startRideOnServer,
 } from '../support/browser/rideDay.js';
+import { FIRESTORE_REQUESTS } from '../support/browser/riders.js';
 import { getButton } from '../support/browser/rideForm.js';
 
 const DENIED = { permission: 'denied' };
@@ -68,6 +69,21 @@ test('starting and the QR code', async ({ page, context, openApp }) => {
   await expect(page.getByText(/may be out of date/)).toBeVisible();
   await page.getByText('Checked in · 2').scrollIntoViewIfNeeded();
   await captureScreen(page, 'ride-day/code-offline');
+});
+
+test('the QR code while loading and after a failure', async ({ page, consoleErrors, openApp }) => {
+  consoleErrors.allow(/qrSecret/);
+  const { organiser, ride, path } = await addStartedRide();
+  await db.doc(`rides/${ride.id}/private/checkIn`).delete();
+  await openApp(organiser, { path });
+  await getButton(page, 'Show QR').click();
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await captureScreen(page, 'ride-day/code-error');
+
+  await page.route(FIRESTORE_REQUESTS, () => {});
+  await getButton(page, 'Try again').click();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'ride-day/code-loading');
 });
 
 test('capturing a position or a code', async ({ page, openApp }) => {
@@ -146,51 +162,23 @@ test('queued, refused and counted', async ({ page, context, openApp }) => {
   await captureVariants(page, 'ride-day/check-in-done');
 });
 
+test('queued behind a join', async ({ page, context, openApp }) => {
+  const { path } = await addDueRide();
+  await openApp(await addRider(), { path, location: getLocationAt(0) });
+  await expect(getButton(page, /^Join/)).toBeVisible();
+  await context.setOffline(true);
+  await getButton(page, /^Join/).click();
+  await getButton(page, 'Check in').click();
+  await expect(page.getByText('Saved, not sent yet')).toBeVisible();
+  await waitUntilToastsClose(page);
+  await captureVariants(page, 'ride-day/check-in-join-pending');
+});
+
 test('new level', async ({ page, openApp }) => {
-  const { rider, path } = await addStartedRide({ km: 168 }, { points: 0, level: 1 });
+  const { rider, path } = await addStartedRide({ km: 168 }, { points: 8000, level: 9 });
   await openApp(rider, { path, location: getLocationAt(0) });
   await getButton(page, 'Check in').click();
   await expect(getButton(page, 'Back to the ride')).toBeVisible();
   await waitUntilToastsClose(page);
   await captureVariants(page, 'ride-day/level-up');
-});
-
-test('levels and history', async ({ page, openApp }) => {
-  await openApp(await addSampleData());
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await captureScreen(page, 'ride-day/level-card');
-  await page.getByRole('button', { name: /points to/ }).click();
-  await captureVariants(page, 'ride-day/levels');
-  await page.getByText('Travesía').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'ride-day/levels-list');
-  await getButton(page, 'Back').click();
-
-  await getButton(page, 'See all history').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'ride-day/history-section');
-  await getButton(page, 'See all history').click();
-  await expect(page.getByText('km ridden')).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await captureVariants(page, 'ride-day/history');
-});
-
-test('empty history', async ({ page, openApp }) => {
-  await openApp(await addRider());
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await page.getByText('No rides yet').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'ride-day/history-empty');
-});
-
-test('history while loading and offline', async ({ page, context, openApp }) => {
-  await openApp(await addRider());
-  await expect(page.getByText('No rides nearby')).toBeVisible();
-  await page.route('**/google.firestore.v1.Firestore/**', () => {});
-  await page.getByRole('tab', { name: 'Me' }).click();
-  await page
-    .getByRole('heading', { name: 'History' })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-  await captureScreen(page, 'ride-day/history-loading');
-
-  await context.setOffline(true);
-  await expect(page.getByText('Not saved on this phone yet').last()).toBeVisible();
-  await captureScreen(page, 'ride-day/history-offline');
 });

@@ -14,17 +14,18 @@ export function HistorySection() {
   const { t } = useTranslation('rideDay');
   const navigation = useNavigation();
   const historyQuery = useRecentHistory();
+  const openHistory = () => navigation.navigate('History');
   const seeAllAction = {
     label: t('actions.seeAll'),
     'aria-label': t('history.seeAll'),
-    onPress: () => navigation.navigate('History'),
+    onPress: openHistory,
   };
 
   return (
     <View>
       <SectionHeader
         title={t('history.title')}
-        action={historyQuery.data?.length ? seeAllAction : null}
+        action={historyQuery.data?.length === 0 ? null : seeAllAction}
       />
       <QueryBoundary query={historyQuery} skeleton={<RowsSkeleton rowCount={2} />} isCompact>
         {(rides) => (
@@ -37,7 +38,7 @@ export function HistorySection() {
                 icon={Route}
                 title={t('history.empty.title')}
                 subtitle={t('history.empty.message')}
-                onPress={() => navigation.navigate('Rides')}
+                onPress={openHistory}
               />
             )}
           </RowGroup>
