@@ -1,3 +1,4 @@
+import { profileFormSchema } from '@rafaga/domain';
 import { useTranslation } from 'react-i18next';
 import { FormScreen } from '../../components/common/FormScreen.js';
 import { ScreenHeader } from '../../components/common/ScreenHeader.js';
@@ -10,6 +11,14 @@ import { useServices } from '../../hooks/common/useServices.js';
 import { useSaveAndClose } from '../../hooks/me/useSaveAndClose.js';
 import { useProfileForm } from '../../hooks/profile/useProfileForm.js';
 
+/** Unchanged fields are not saved: the form may have opened on data that another phone has changed. */
+function getChangedFields(fields, defaultValues) {
+  const initialFields = profileFormSchema.parse(defaultValues);
+  const isChanged = ([name, value]) =>
+    JSON.stringify(value) !== JSON.stringify(initialFields[name]);
+  return Object.fromEntries(Object.entries(fields).filter(isChanged));
+}
+
 function ProfileForm({ header, garagePoint }) {
   const { t } = useTranslation('me');
   const { api } = useServices();
@@ -17,7 +26,8 @@ function ProfileForm({ header, garagePoint }) {
   const { control, handleSubmit, formState } = useProfileForm({ profile, garagePoint });
   const { saveAndClose, isSaving, errorMessage } = useSaveAndClose({
     hasChanges: formState.isDirty,
-    saveValues: (fields) => api.profile.saveProfile(profile.id, fields),
+    saveValues: (fields) =>
+      api.profile.saveProfile(profile.id, getChangedFields(fields, formState.defaultValues)),
     getSuccessMessage: () => t('profile.saved'),
   });
 
@@ -42,7 +52,6 @@ export function EditProfileScreen() {
   const garagePoint = useGaragePoint();
   const header = <ScreenHeader isModal title={t('profile.edit')} />;
 
-  // A save without the stored garage point would remove it.
   if (garagePoint.data === undefined) return <FormFallback header={header} query={garagePoint} />;
   return <ProfileForm header={header} garagePoint={garagePoint.data} />;
 }
