@@ -22,11 +22,12 @@ import { RiderProfileScreen } from '../screens/riders/RiderProfileScreen.js';
 import { RideDetailScreen } from '../screens/rides/RideDetailScreen.js';
 import { SettingsScreen } from '../screens/settings/SettingsScreen.js';
 import { MainTabs } from './MainTabs.js';
-import { FORM_OPTIONS, getProfileId, getRideId, SCREEN_OPTIONS, Stack } from './stackOptions.js';
+import { StackNavigator } from './StackNavigator.js';
+import { FORM_OPTIONS, getProfileId, getRideId, Stack } from './stackOptions.js';
 
 export function SignedInStack() {
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <StackNavigator>
       <Stack.Screen name="MainTabs" component={MainTabs} />
       <Stack.Screen name="RideDetail" component={RideDetailScreen} getId={getRideId} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
@@ -53,6 +54,6 @@ export function SignedInStack() {
         <Stack.Screen name="EditAvailability" component={EditAvailabilityScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
       </Stack.Group>
-    </Stack.Navigator>
+    </StackNavigator>
   );
 }

@@ -2,8 +2,6 @@ import { createStackNavigator, TransitionPresets } from '@react-navigation/stack
 
 export const Stack = createStackNavigator();
 
-export const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-
 /** Forms slide up and have no dismiss gesture, which would compete with scrolling and maps. */
 export const FORM_OPTIONS = { ...TransitionPresets.ModalSlideFromBottomIOS, gestureEnabled: false };
 
