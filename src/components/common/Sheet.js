@@ -100,7 +100,11 @@ export function Sheet({ isOpen, onClose, title, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.lg },
+            !isOpen && styles.closing,
+          ]}
         >
           <View style={styles.header}>
             <Text role="heading" variant="section" numberOfLines={2} style={styles.title}>
@@ -141,6 +145,8 @@ const createStyles = (colors) => ({
   handle: { alignItems: 'center', paddingVertical: 10 },
   handleBar: { width: 40, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.outline },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER },
+  // The content stays on screen during the exit animation, where a second tap would repeat an action.
+  closing: { pointerEvents: 'none' },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   title: { flex: 1 },
 });
