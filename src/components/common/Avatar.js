@@ -2,9 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { AVATAR_COLORS } from '../../constants/colors.js';
 import { Text } from './Text.js';
 
+const NAME_PARTICLES = ['de', 'del', 'la', 'las', 'los', 'y'];
+
 function getInitials(name) {
   const words = name.match(/[\p{L}\p{N}]+/gu) ?? ['?'];
   return words
+    .filter((word, index) => index === 0 || !NAME_PARTICLES.includes(word))
     .slice(0, 2)
     .map(([initial]) => initial.toUpperCase())
     .join('');

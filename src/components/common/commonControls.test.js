@@ -3,6 +3,7 @@ import { AccessibilityInfo, Modal } from 'react-native';
 import { renderScreen } from '../../../test/support/screen/index.js';
 import { requestConfirmation } from '../../store/dialogStore.js';
 import { navigateTo } from '../../store/navigationRef.js';
+import { Avatar } from './Avatar.js';
 import { Sheet } from './Sheet.js';
 import { SwitchRow } from './SwitchRow.js';
 import { TextField } from './TextField.js';
@@ -38,4 +39,10 @@ test('a dialog has no native exit animation, during which iOS would drop the nex
   });
 
   expect(screen.UNSAFE_getByType(Modal).props.animationType).toBe('none');
+});
+
+test("an avatar's initials skip the particles of a name", async () => {
+  await renderScreen(() => <Avatar name="María del Pilar Fernández" />);
+
+  expect(screen.getByText('MP', { includeHiddenElements: true })).toBeOnTheScreen();
 });
