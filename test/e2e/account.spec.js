@@ -14,7 +14,7 @@ import { getLegalPageUrl, openSettingsRow } from '../support/browser/riders.js';
 
 const readStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
-async function deleteAccount(page) {
+async function confirmAccountDeletion(page) {
   await openSettingsRow(page, 'Delete account');
   await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete for good').click();
@@ -30,7 +30,7 @@ test('deleting the account signs out and leaves nothing in Auth, Firestore or th
   await openApp(lucia);
   await expect.poll(() => readStorage(page)).toContain('Lucía Romero');
 
-  await deleteAccount(page);
+  await confirmAccountDeletion(page);
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
   expect((await auth.listUsers()).users).toEqual([]);
@@ -48,7 +48,7 @@ test('participants are e-mailed when their organiser deletes the account', async
   await addParticipation(await addRide(lucia, { title: 'Sierra Norte loop' }), paco);
   await openApp(lucia);
 
-  await deleteAccount(page);
+  await confirmAccountDeletion(page);
 
   const { subject } = await mailbox.waitForMessage(paco.email, /cancelled/i);
   expect(subject).toContain('Sierra Norte loop');
@@ -65,7 +65,7 @@ test('a deletion whose response is lost still signs out', async ({ page, openApp
     { times: 1 },
   );
 
-  await deleteAccount(page);
+  await confirmAccountDeletion(page);
 
   expect((await auth.listUsers()).users).toEqual([]);
 });

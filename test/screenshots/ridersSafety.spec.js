@@ -24,7 +24,7 @@ test('block', async ({ page, openApp }) => {
   await captureScreen(page, 'safety/menu');
 
   await page.getByRole('button', { name: 'Block' }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Close' })).toBeHidden();
   await captureScreen(page, 'safety/block-dialog');
   await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
   await expect(page.getByRole('button', { name: /^Unblock/ })).toBeVisible();

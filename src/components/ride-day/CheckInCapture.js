@@ -32,7 +32,7 @@ export function CheckInCapture({ ride }) {
   const isLocationDenied = failure?.reason === 'location-denied';
   const settingsAction = { label: t('actions.openSettings'), onPress: () => system.openSettings() };
   const locateAction = {
-    label: t('checkIn.useLocation'),
+    label: t('checkIn.tryLocation'),
     icon: LocateFixed,
     onPress: retryLocation,
   };
